@@ -1,0 +1,44 @@
+import type { PermissionStatus } from '@/adapters/notifier/types';
+import type { SoundName } from '@/domain/settings/settings';
+
+export interface AlarmRequest {
+  title: string;
+  sound: SoundName;
+  /** Raises the phone speaker's alarm volume until `stopAlarm`, where the platform allows it. */
+  shouldRaiseVolume: boolean;
+}
+
+export interface ScheduledAlarmRequest {
+  id: string;
+  /** Unix time in milliseconds. */
+  at: number;
+  title: string;
+  body: string;
+  sound: SoundName;
+}
+
+export interface AlarmOutputStatus {
+  /** Where an alarm started now would sound. */
+  alarmRoute: 'phoneSpeaker' | 'external' | 'unknown';
+  /** The system volume that applies to alarms, from 0 to 1, or null if it cannot be read. */
+  volume: number | null;
+  canRaiseVolume: boolean;
+  /** AlarmKit on iOS, exact alarms on Android. `unavailable` on older iOS and without the native module. */
+  permission: PermissionStatus | 'unavailable';
+  /** Where media plays. `name` is that of an external output. */
+  mediaOutput: { kind: 'phoneSpeaker' | 'bluetooth' | 'wired' | 'unknown'; name: string | null };
+}
+
+/** No method rejects: a failure of the native module selects the fallback path. */
+export interface AlarmOutput {
+  /** Loops the sound and vibrates until `stopAlarm`. Replaces an alarm that is sounding. */
+  startAlarm(request: AlarmRequest): Promise<void>;
+  stopAlarm(): Promise<void>;
+  /** Hands an alarm to the OS, replacing one with the same id. Resolves with false if the OS holds nothing. */
+  scheduleAlarm(request: ScheduledAlarmRequest): Promise<boolean>;
+  /** Cancels or silences the alarm, including one scheduled by an earlier process. */
+  cancelAlarm(id: string): Promise<void>;
+  getStatus(): Promise<AlarmOutputStatus>;
+  /** Shows the AlarmKit prompt on iOS and opens the exact-alarm setting on Android. */
+  requestPermission(): Promise<void>;
+}

@@ -1,0 +1,22 @@
+export interface PickedFile {
+  uri: string;
+  name: string;
+  sizeBytes: number | null;
+}
+
+export interface FileAccess {
+  /** Resolves with no files if the picker is cancelled. */
+  pickFiles(options: { mimeTypes: string[]; allowMultiple: boolean }): Promise<PickedFile[]>;
+  readText(file: PickedFile): Promise<string>;
+  /** Copies `file` into app storage as `fileName`. A failed copy rejects and leaves no partial file. */
+  storeFile(file: PickedFile, fileName: string): Promise<void>;
+  /** Returns null if the file is missing. */
+  getStoredFileUri(fileName: string): string | null;
+  deleteStoredFile(fileName: string): Promise<void>;
+  /** Writes `text` to an exported file and opens the share sheet. */
+  shareText(options: { fileName: string; mimeType: string; text: string }): Promise<void>;
+  /** Prints `html` to an exported PDF and opens the share sheet. */
+  sharePdf(options: { fileName: string; html: string }): Promise<void>;
+  /** Deletes every stored and exported file. */
+  deleteAllFiles(): Promise<void>;
+}

@@ -1,0 +1,27 @@
+import type { Unsubscribe } from '@/domain/emitter';
+import type { MatStatus } from '@/domain/mat/types';
+
+export type BluetoothState = 'ready' | 'off' | 'undetermined' | 'denied' | 'unsupported';
+
+export interface DiscoveredMat {
+  id: string;
+  name: string;
+  rssi: number;
+}
+
+export interface MatLink {
+  getBluetoothState(): Promise<BluetoothState>;
+  requestPermission(): Promise<BluetoothState>;
+  onBluetoothStateChange(listener: (state: BluetoothState) => void): Unsubscribe;
+  /** Reports each advertising mat. Resolves after `timeoutMs` or on `stopScan`. */
+  scan(timeoutMs: number, onDiscover: (mat: DiscoveredMat) => void): Promise<void>;
+  stopScan(): void;
+  /** Resolves once both streams are subscribed. On iOS it stays pending until the mat is in range. */
+  connect(id: string): Promise<{ firmware: string | null }>;
+  /** Drops the link or cancels a pending `connect`. */
+  disconnect(): Promise<void>;
+  /** Delivers the int16 samples of each valid breath packet, oldest first. */
+  onBreathSamples(listener: (samples: readonly number[]) => void): Unsubscribe;
+  onStatus(listener: (status: MatStatus) => void): Unsubscribe;
+  onDisconnect(listener: () => void): Unsubscribe;
+}

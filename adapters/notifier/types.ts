@@ -1,0 +1,29 @@
+import type { Unsubscribe } from '@/domain/emitter';
+import type { SoundName } from '@/domain/settings/settings';
+
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+/** Selects the Android channel and the iOS interruption level. */
+export type NotificationKind = 'alarm' | 'notice' | 'reminder';
+
+export interface NotificationRequest {
+  id: string;
+  kind: NotificationKind;
+  /** Unix time in milliseconds, or null to deliver now. */
+  at: number | null;
+  title: string;
+  body: string;
+  sound: SoundName;
+}
+
+export interface Notifier {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Replaces a pending notification that has the same id. Resolves with false if the permission is not granted. */
+  schedule(request: NotificationRequest): Promise<boolean>;
+  /** Cancels the notification if it is pending and dismisses it if it was delivered. */
+  cancel(id: string): Promise<void>;
+  cancelAll(): Promise<void>;
+  getPendingIds(): Promise<string[]>;
+  onTap(listener: (notification: { id: string; kind: NotificationKind }) => void): Unsubscribe;
+}
