@@ -9,11 +9,16 @@ export type NotificationKind = 'alarm' | 'notice' | 'reminder';
 export interface NotificationRequest {
   id: string;
   kind: NotificationKind;
-  /** Unix time in milliseconds, or null to deliver now. */
+  /** Unix time in milliseconds, or null to deliver now. A past time also delivers now. */
   at: number | null;
   title: string;
   body: string;
   sound: SoundName;
+}
+
+export interface NotificationTap {
+  id: string;
+  kind: NotificationKind;
 }
 
 export interface Notifier {
@@ -25,5 +30,6 @@ export interface Notifier {
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;
   getPendingIds(): Promise<string[]>;
-  onTap(listener: (notification: { id: string; kind: NotificationKind }) => void): Unsubscribe;
+  /** A new listener also receives the tap that launched the app. */
+  onTap(listener: (tap: NotificationTap) => void): Unsubscribe;
 }

@@ -1,0 +1,4 @@
+export {
+  createMemoryAlarmOutput as createFakeAlarmOutput,
+  type MemoryAlarmOutput as FakeAlarmOutput,
+} from '@/dev/standIns/memoryAlarmOutput';
