@@ -1,4 +1,6 @@
-import type { Settings } from './settings';
+import { z } from 'zod';
+
+import { normalizeDigits } from './typedNumber';
 
 /** Mobile networks route 112 to the emergency services in most regions. */
 const GSM_EMERGENCY_NUMBER = '112';
@@ -31,6 +33,18 @@ export function getRegionalEmergencyNumber(regionCode: string | null): string {
 }
 
 /** Returns the number that the parent entered, or else that of `regionCode`. */
-export function getEmergencyNumber(settings: Pick<Settings, 'emergencyNumber'>, regionCode: string | null): string {
+export function getEmergencyNumber(settings: { emergencyNumber: string | null }, regionCode: string | null): string {
   return settings.emergencyNumber ?? getRegionalEmergencyNumber(regionCode);
 }
+
+const SEPARATORS = /[\s().\-\u2010-\u2015\u200e\u200f\u202a-\u202e]/g;
+
+export const phoneNumberSchema = z.string().regex(/^\+?\d{2,15}$/, 'Enter a phone number, such as 112.');
+
+/** Removes the separators and direction marks of a typed or pasted number. An empty field gives null. */
+export const emergencyNumberFormSchema = z.object({
+  emergencyNumber: z
+    .string()
+    .transform((text) => normalizeDigits(text).replace(SEPARATORS, '') || null)
+    .pipe(phoneNumberSchema.nullable()),
+});
