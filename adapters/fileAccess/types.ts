@@ -12,7 +12,10 @@ export interface FileAccess {
   storeFile(file: PickedFile, fileName: string): Promise<void>;
   /** Returns null if the file is missing. */
   getStoredFileUri(fileName: string): string | null;
+  listStoredFileNames(): Promise<string[]>;
+  /** Does nothing if the file is missing. */
   deleteStoredFile(fileName: string): Promise<void>;
+  getAvailableByteCount(): number;
   /** Writes `text` to an exported file and opens the share sheet. */
   shareText(options: { fileName: string; mimeType: string; text: string }): Promise<void>;
   /** Prints `html` to an exported PDF and opens the share sheet. */

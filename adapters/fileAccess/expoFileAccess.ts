@@ -1,0 +1,71 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { pickFiles } from './pickFiles';
+import type { FileAccess } from './types';
+
+/** A4, in points. Only iOS takes the margins from here; Android reads the document's `@page` rule. */
+const PDF_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Runs `write` on a new file in `directory`, replacing one with the same name. A failure leaves no partial file. */
+async function createFile(
+  directory: Directory,
+  fileName: string,
+  write: (file: File) => Promise<void> | void,
+): Promise<File> {
+  directory.create({ idempotent: true });
+  const file = new File(directory, fileName);
+  deleteIfPresent(file);
+  try {
+    await write(file);
+    return file;
+  } catch (error) {
+    deleteIfPresent(file);
+    throw error;
+  }
+}
+
+export function createExpoFileAccess(): FileAccess {
+  const storageDirectory = new Directory(Paths.document, 'files');
+  // An exported file outlives the share sheet, because the receiving app may read it later.
+  const exportDirectory = new Directory(Paths.cache, 'exports');
+
+  return {
+    pickFiles,
+    readText: async (file) => new File(file.uri).text(),
+    listStoredFileNames: async () => (storageDirectory.exists ? storageDirectory.list().map(({ name }) => name) : []),
+    deleteStoredFile: async (fileName) => deleteIfPresent(new File(storageDirectory, fileName)),
+    getAvailableByteCount: () => Paths.availableDiskSpace,
+
+    async storeFile(file, fileName) {
+      await createFile(storageDirectory, fileName, (storedFile) => new File(file.uri).copy(storedFile));
+    },
+
+    getStoredFileUri(fileName) {
+      const file = new File(storageDirectory, fileName);
+      return file.exists ? file.uri : null;
+    },
+
+    async shareText({ fileName, mimeType, text }) {
+      const file = await createFile(exportDirectory, fileName, (exportedFile) => exportedFile.write(text));
+      await shareAsync(file.uri, { mimeType });
+    },
+
+    async sharePdf({ fileName, html }) {
+      // expo-print chooses a random name, which the recipient would see.
+      const { uri } = await printToFileAsync({ html, ...PDF_PAGE });
+      const file = await createFile(exportDirectory, fileName, (exportedFile) => new File(uri).move(exportedFile));
+      await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    },
+
+    async deleteAllFiles() {
+      deleteIfPresent(storageDirectory);
+      deleteIfPresent(exportDirectory);
+    },
+  };
+}
