@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { normalizeDigits, parseTypedNumber } from '@/domain/settings/typedNumber';
+
 import { mergeTimes } from './timeOfDay';
 import {
   MAX_INTERVAL_HOURS,
@@ -15,14 +17,15 @@ export const DEFAULT_LABEL = 'Feed';
 export const TOO_MANY_TIMES_MESSAGE = `A reminder holds up to ${MAX_TIME_COUNT} times. Remove one to add another.`;
 
 const INTERVAL_MESSAGE = `Enter a number of hours from ${MIN_INTERVAL_HOURS} to ${MAX_INTERVAL_HOURS}.`;
-const DECIMAL_HOURS = /^(\d*[.,]?\d*)\s*(?:h|hrs?|hours?)?$/i;
+const HOURS_SUFFIX = /(h|hrs?|hours?)$/i;
 const HOURS_AND_MINUTES = /^(\d+)\s*[:h]\s*([0-5]\d)\s*(?:m|mins?)?$/i;
 
 /** Parses "3", "2.5", "2,5", "3 h", "2:30" and "2h30". Returns NaN for anything else. */
 function parseHours(text: string): number {
-  const [, hours, minutes] = HOURS_AND_MINUTES.exec(text) ?? [];
+  const [, hours, minutes] = HOURS_AND_MINUTES.exec(normalizeDigits(text)) ?? [];
   if (hours) return Number(hours) + Number(minutes) / 60;
-  return parseFloat(DECIMAL_HOURS.exec(text)?.[1].replace(',', '.') ?? '');
+  // The leading zero makes ",5" a decimal.
+  return parseTypedNumber(`0${text.replace(HOURS_SUFFIX, '')}`);
 }
 
 const intervalRuleSchema = z.object({
@@ -57,18 +60,18 @@ const detailsShape = {
 };
 
 /** The form holds the fields of both types, so that switching type loses no input. */
-const formValuesSchema = z.object({
-  label: z.string(),
-  enabled: z.boolean(),
-  type: z.enum(['interval', 'fixed']),
-  intervalHours: z.string(),
-  startTime: z.string(),
-  times: z.array(z.string()),
-});
-export type ReminderFormValues = z.infer<typeof formValuesSchema>;
+export interface ReminderFormValues {
+  label: string;
+  enabled: boolean;
+  type: ReminderRule['type'];
+  intervalHours: string;
+  startTime: string;
+  times: string[];
+}
 
 /** Validates and returns only the fields of the selected type. */
-export const reminderFormSchema = formValuesSchema.pipe(
+export const reminderFormSchema = z.preprocess(
+  (values: ReminderFormValues) => values,
   z.discriminatedUnion('type', [intervalRuleSchema.extend(detailsShape), fixedRuleSchema.extend(detailsShape)]),
 );
 export type ReminderDetails = z.output<typeof reminderFormSchema>;

@@ -24,6 +24,7 @@ describe('reminderFormSchema', () => {
     ['4 Hours', 4],
     ['2:30', 2.5],
     ['2h30', 2.5],
+    ['٢٫٥', 2.5],
   ])('reads the interval "%s" as %d hours', (intervalHours, expected) => {
     expect(parseForm({ intervalHours }).data).toMatchObject({ intervalHours: expected });
   });
