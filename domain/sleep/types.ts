@@ -31,6 +31,11 @@ export const breathEventSchema = z.object({
 export type BreathEvent = z.infer<typeof breathEventSchema>;
 export type EventType = BreathEvent['type'];
 
+/** Consecutive `asleep` segments less than a minute apart. `asleepMs` excludes the time between them. */
+const asleepSpanSchema = z.object({ startAt: z.number(), endAt: z.number(), asleepMs: z.number() });
+export type AsleepSpan = z.infer<typeof asleepSpanSchema>;
+
+/** A session, with enough derived data to list it and split it into days without reading its segments or events. */
 export const sleepSessionSchema = z.object({
   id: z.string(),
   babyId: z.string(),
@@ -43,6 +48,12 @@ export const sleepSessionSchema = z.object({
   avgBpm: z.number().nullable(),
   awakenings: z.int(),
   qualityScore: z.int(),
+  /** The end of the last segment. Equals `endAt` once the session is no longer active. */
+  recordedUntilAt: z.number(),
+  asleepSpans: z.array(asleepSpanSchema),
+  offMatMs: z.number(),
+  noSignalMs: z.number(),
+  eventCounts: z.partialRecord(breathEventSchema.shape.type, z.int()),
 });
 export type SleepSession = z.infer<typeof sleepSessionSchema>;
 
@@ -51,4 +62,26 @@ export interface TrendPoint {
   bpm: number | null;
   soundDb: number;
   tempC: number;
+}
+
+/** The breath samples around an alarm. Each run is continuous at 25 Hz; there was no signal between runs. */
+export const eventWaveformSchema = z.object({
+  startAt: z.number(),
+  endAt: z.number(),
+  runs: z.array(z.object({ startAt: z.number(), samples: z.array(z.number()) })),
+});
+export type EventWaveform = z.infer<typeof eventWaveformSchema>;
+
+/** A session and its children, each oldest first. The segments cover the session without overlap. */
+export interface SessionRecord {
+  session: SleepSession;
+  segments: SleepSegment[];
+  events: BreathEvent[];
+  trendPoints: TrendPoint[];
+}
+
+/** Includes `startAt` and excludes `endAt`. */
+export interface TimeRange {
+  startAt: number;
+  endAt: number;
 }

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+
+import {
+  breathEventSchema,
+  eventWaveformSchema,
+  sleepSegmentSchema,
+  sleepSessionSchema,
+  type BreathEvent,
+  type EventWaveform,
+  type SessionRecord,
+  type SleepSegment,
+  type SleepSession,
+  type TimeRange,
+  type TrendPoint,
+} from '@/domain/sleep/types';
+import { SECOND_MS } from '@/domain/time';
+import type { Collection } from '@/services/storage/collection';
+
+/** End time, kind and cause. A segment starts where the previous one ends. */
+const segmentTupleSchema = z.tuple([z.number(), sleepSegmentSchema.shape.kind, sleepSegmentSchema.shape.cause]);
+type SegmentTuple = z.infer<typeof segmentTupleSchema>;
+
+/** Whole seconds since the session's start, bpm, soundDb and tempC. */
+const trendTupleSchema = z.tuple([z.number(), z.number().nullable(), z.number(), z.number()]);
+type TrendTuple = z.infer<typeof trendTupleSchema>;
+
+/** Partitions: `open` and one per UTC month, each with a `.spare` partition (see sessionListRepository.ts). */
+export const sessionsCollection: Collection<SleepSession[]> = { name: 'sessions', schema: z.array(sleepSessionSchema) };
+/** One partition per session id. */
+export const segmentsCollection: Collection<SegmentTuple[]> = { name: 'segments', schema: z.array(segmentTupleSchema) };
+/** One partition per session id. */
+export const eventsCollection: Collection<BreathEvent[]> = { name: 'events', schema: z.array(breathEventSchema) };
+/** One partition per session id. */
+export const trendCollection: Collection<TrendTuple[]> = { name: 'trend', schema: z.array(trendTupleSchema) };
+/** One partition per event id. */
+export const waveformsCollection: Collection<EventWaveform> = { name: 'waveforms', schema: eventWaveformSchema };
+
+/** Every sleep collection, children before the lists that refer to them. All are partitioned. */
+export const SLEEP_COLLECTIONS: readonly Collection[] = [
+  waveformsCollection,
+  eventsCollection,
+  trendCollection,
+  segmentsCollection,
+  sessionsCollection,
+];
+
+/** The partition of `sessionsCollection` with the active session and any ended one that no month lists yet. */
+export const OPEN_PARTITION = 'open';
+
+/** The UTC months that `range` touches, as `YYYY-MM`. UTC keeps the keys valid when the phone changes time zone. */
+export function getMonthPartitions({ startAt, endAt }: TimeRange): string[] {
+  const month = new Date(startAt);
+  month.setUTCDate(1);
+  month.setUTCHours(0, 0, 0, 0);
+  const partitions: string[] = [];
+  do {
+    partitions.push(month.toISOString().slice(0, 'YYYY-MM'.length));
+    month.setUTCMonth(month.getUTCMonth() + 1);
+  } while (month.getTime() < endAt);
+  return partitions;
+}
+
+export function encodeSegments({ segments }: SessionRecord): SegmentTuple[] {
+  return segments.map(({ endAt, kind, cause }) => [endAt, kind, cause]);
+}
+
+export function decodeSegments(session: SleepSession, tuples: readonly SegmentTuple[]): SleepSegment[] {
+  return tuples.map(([endAt, kind, cause], index) => ({
+    kind,
+    cause,
+    startAt: index === 0 ? session.startAt : tuples[index - 1][0],
+    endAt,
+  }));
+}
+
+export function encodeTrendPoints({ session, trendPoints }: SessionRecord): TrendTuple[] {
+  return trendPoints.map(({ at, bpm, soundDb, tempC }) => [
+    Math.round((at - session.startAt) / SECOND_MS),
+    bpm,
+    soundDb,
+    tempC,
+  ]);
+}
+
+export function decodeTrendPoints(session: SleepSession, tuples: readonly TrendTuple[]): TrendPoint[] {
+  return tuples.map(([offsetSec, bpm, soundDb, tempC]) => ({
+    at: session.startAt + offsetSec * SECOND_MS,
+    bpm,
+    soundDb,
+    tempC,
+  }));
+}
