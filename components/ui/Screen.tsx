@@ -1,0 +1,88 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { NARROW_CONTENT_MAX_WIDTH, SPACING, WIDE_CONTENT_MAX_WIDTH } from '@/constants/layout';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+
+import { AppText } from './AppText';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { StorageBanner } from './StorageBanner';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** The large title. */
+  title?: string;
+  subtitle?: string;
+  /** A control beside the large title. */
+  titleAccessory?: ReactNode;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+  /** Keeps a single column readable on a tablet. */
+  isNarrow?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps['onScroll'];
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, header, large title, scrolling content and keyboard avoidance. */
+export function Screen({
+  title,
+  subtitle,
+  titleAccessory,
+  footer,
+  isNarrow,
+  scrollViewRef,
+  onScroll,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const columnStyle = [styles.column, { maxWidth: isNarrow ? NARROW_CONTENT_MAX_WIDTH : WIDE_CONTENT_MAX_WIDTH }];
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" enabled={!isAboveTabBar} style={styles.screen}>
+      <View style={[styles.screen, safeAreaStyle]}>
+        <ScreenHeader {...headerProps} />
+        <ScrollView
+          ref={scrollViewRef}
+          onScroll={onScroll}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[columnStyle, styles.content]}
+        >
+          {title !== undefined && (
+            <View style={styles.titleRow}>
+              <View style={styles.titleText}>
+                <AppText role="heading" variant="largeTitle">
+                  {title}
+                </AppText>
+                {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
+              </View>
+              {titleAccessory}
+            </View>
+          )}
+          <StorageBanner />
+          {children}
+        </ScrollView>
+        {footer && <View style={[columnStyle, styles.footer]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  titleText: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+}));

@@ -1,0 +1,109 @@
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { NARROW_CONTENT_MAX_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useLayout } from '@/contexts/LayoutContext';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** The sheet is open while it is mounted, so `onClose` unmounts it. */
+  onClose: () => void;
+  canSwipeToClose?: boolean;
+  /** Stays in view below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+// The library remounts a `footerComponent` whose identity changes, so the footer's content travels by context.
+const SheetContext = createContext<{ footer: ReactNode } | null>(null);
+
+export function useIsInSheet(): boolean {
+  return useContext(SheetContext) !== null;
+}
+
+function SheetFooter(props: BottomSheetFooterProps): ReactNode {
+  return <BottomSheetFooter {...props}>{useContext(SheetContext)?.footer}</BottomSheetFooter>;
+}
+
+export function Sheet({ title, subtitle, onClose, canSwipeToClose = true, footer, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useLayout();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const footerView = (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={footer ? [styles.footer, { paddingBottom: insets.bottom + SPACING.md }] : { height: insets.bottom }}
+    >
+      {footer}
+    </View>
+  );
+
+  return (
+    <ModalLayer onRequestClose={onClose}>
+      <Backdrop onPress={onClose} />
+      <SheetContext.Provider value={{ footer: footerView }}>
+        <BottomSheet
+          accessible={false}
+          onClose={onClose}
+          enablePanDownToClose={canSwipeToClose}
+          // Dragging the content would compete with the pickers and sliders in it.
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + SPACING.sm}
+          footerComponent={SheetFooter}
+          style={{ marginHorizontal: Math.max(0, (width - NARROW_CONTENT_MAX_WIDTH) / 2) }}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: footerHeight + SPACING.md }]}>
+              <View style={styles.header}>
+                <View style={styles.heading}>
+                  <AppText role="heading" variant="title" isCentered>
+                    {title}
+                  </AppText>
+                  {subtitle !== undefined && (
+                    <AppText color="textSecondary" isCentered>
+                      {subtitle}
+                    </AppText>
+                  )}
+                </View>
+                <IconButton icon="xmark" label="Close" color="textSecondary" onPress={onClose} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetContext.Provider>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: { backgroundColor: colors.background, borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
+  handle: { width: 40, backgroundColor: colors.track },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  header: { flexDirection: 'row', marginHorizontal: -SPACING.md, paddingLeft: TOUCH_TARGET_SIZE },
+  heading: { flex: 1, gap: 2, paddingTop: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    backgroundColor: colors.background,
+  },
+}));
