@@ -1,5 +1,5 @@
 import { addDays, format } from 'date-fns';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getNextReminder, getOccurrences, sortByNextOccurrence } from '@/domain/feeding/occurrences';
 import type { ReminderRule } from '@/domain/feeding/types';

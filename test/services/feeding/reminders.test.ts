@@ -1,7 +1,7 @@
 import { runInThisContext } from 'node:vm';
 
 import { format } from 'date-fns';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getOccurrences } from '@/domain/feeding/occurrences';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
