@@ -1,6 +1,7 @@
 import { applyEventChanges, isBreathingAlarm, type EventChanges } from '@/domain/sleep/events';
 import { getSessionRange, isSessionInRange } from '@/domain/sleep/session';
 import type { BreathEvent, EventWaveform, SessionRecord, SleepSession, TimeRange } from '@/domain/sleep/types';
+import { getMonthPartitions } from '@/services/storage/monthPartitions';
 import type { StorageService } from '@/services/storage/storageService';
 
 import { createSessionListRepository, mergeSessions } from './sessionListRepository';
@@ -10,7 +11,6 @@ import {
   encodeSegments,
   encodeTrendPoints,
   eventsCollection,
-  getMonthPartitions,
   OPEN_PARTITION,
   segmentsCollection,
   trendCollection,

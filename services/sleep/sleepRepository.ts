@@ -10,7 +10,6 @@ import {
   type SessionRecord,
   type SleepSegment,
   type SleepSession,
-  type TimeRange,
   type TrendPoint,
 } from '@/domain/sleep/types';
 import { SECOND_MS } from '@/domain/time';
@@ -46,19 +45,6 @@ export const SLEEP_COLLECTIONS: readonly Collection[] = [
 
 /** The partition of `sessionsCollection` with the active session and any ended one that no month lists yet. */
 export const OPEN_PARTITION = 'open';
-
-/** The UTC months that `range` touches, as `YYYY-MM`. UTC keeps the keys valid when the phone changes time zone. */
-export function getMonthPartitions({ startAt, endAt }: TimeRange): string[] {
-  const month = new Date(startAt);
-  month.setUTCDate(1);
-  month.setUTCHours(0, 0, 0, 0);
-  const partitions: string[] = [];
-  do {
-    partitions.push(month.toISOString().slice(0, 'YYYY-MM'.length));
-    month.setUTCMonth(month.getUTCMonth() + 1);
-  } while (month.getTime() < endAt);
-  return partitions;
-}
 
 export function encodeSegments({ segments }: SessionRecord): SegmentTuple[] {
   return segments.map(({ endAt, kind, cause }) => [endAt, kind, cause]);
