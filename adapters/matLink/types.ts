@@ -10,7 +10,7 @@ export interface DiscoveredMat {
 }
 
 export interface MatLink {
-  /** Never rejects. On iOS the first call shows the permission prompt. */
+  /** On iOS the first call shows the permission prompt. */
   getBluetoothState(): Promise<BluetoothState>;
   requestPermission(): Promise<BluetoothState>;
   onBluetoothStateChange(listener: (state: BluetoothState) => void): Unsubscribe;

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { DeviceControl } from '@/adapters/deviceControl/types';
 import type { BluetoothState, DiscoveredMat, MatLink } from '@/adapters/matLink/types';
+import { getSignalStrength } from '@/domain/mat/signalStrength';
 import type { Mat, MatStatus } from '@/domain/mat/types';
 import { MINUTE_MS } from '@/domain/time';
 import type { StorageService } from '@/services/storage/storageService';
@@ -134,7 +135,9 @@ export function createMatService({ matLink, deviceControl, storage }: MatDepende
   async function refreshBluetoothState(): Promise<void> {
     const { mat, bluetoothState } = store.getState();
     if (mat === null && bluetoothState === 'undetermined') return;
-    setBluetoothState(await matLink.getBluetoothState());
+    const currentState = await matLink.getBluetoothState();
+    // iOS reads `undetermined` at launch, and the event with the real state can overtake that result.
+    if (currentState !== 'undetermined') setBluetoothState(currentState);
   }
 
   matLink.onBluetoothStateChange(setBluetoothState);
@@ -173,6 +176,8 @@ export function createMatService({ matLink, deviceControl, storage }: MatDepende
       // A Map keeps the order of discovery, so that a row never moves under the user's finger.
       const matsById = new Map<string, DiscoveredMat>();
       return matLink.scan(SCAN_TIMEOUT_MS, (mat) => {
+        const known = matsById.get(mat.id);
+        if (known?.name === mat.name && getSignalStrength(known.rssi) === getSignalStrength(mat.rssi)) return;
         matsById.set(mat.id, mat);
         onChange([...matsById.values()]);
       });
