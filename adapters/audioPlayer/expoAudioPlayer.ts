@@ -50,15 +50,19 @@ export function createExpoAudioPlayer(): AudioPlayer {
   const events = createEmitter<PlayerEvent>();
   let isMonitoring = false;
   let isTrackLoaded = false;
+  /** True from `play` until playback starts or its check is due. Statuses still report a pause meanwhile. */
+  let isStarting = false;
   let title: string | null = null;
   let loadId = 0;
+  let playCheckTimer: ReturnType<typeof setTimeout> | undefined;
 
   function emitStatus(status: AudioStatus): void {
     if (!isTrackLoaded) return;
     if (status.error || status.didJustFinish) {
       isTrackLoaded = false;
       events.emit({ type: status.error ? 'failed' : 'finished' });
-    } else {
+    } else if (status.playing || !isStarting) {
+      isStarting = false;
       events.emit({ type: 'progress', isPlaying: status.playing, positionSec: status.currentTime });
     }
   }
@@ -120,13 +124,18 @@ export function createExpoAudioPlayer(): AudioPlayer {
     },
 
     play() {
+      isStarting = true;
       try {
         player.play();
       } catch (error) {
         console.warn('The audio session could not be activated.', error);
       }
       // A refused `play` emits no status.
-      setTimeout(() => emitStatus(player.currentStatus), PLAY_CHECK_DELAY_MS);
+      clearTimeout(playCheckTimer);
+      playCheckTimer = setTimeout(() => {
+        isStarting = false;
+        emitStatus(player.currentStatus);
+      }, PLAY_CHECK_DELAY_MS);
     },
 
     setVolume(volume) {

@@ -7,7 +7,8 @@ export interface PickedFile {
 export interface FileAccess {
   /** Resolves with no files if the picker is cancelled. */
   pickFiles(options: { mimeTypes: string[]; allowMultiple: boolean }): Promise<PickedFile[]>;
-  readText(file: PickedFile): Promise<string>;
+  /** Reads from `startByte` to the end, so that a large file is never in memory as a whole. */
+  readChunks(file: PickedFile, startByte?: number): AsyncIterable<Uint8Array>;
   /** Copies `file` into app storage as `fileName`. A failed copy rejects and leaves no partial file. */
   storeFile(file: PickedFile, fileName: string): Promise<void>;
   /** Returns null if the file is missing. */
@@ -16,8 +17,8 @@ export interface FileAccess {
   /** Does nothing if the file is missing. */
   deleteStoredFile(fileName: string): Promise<void>;
   getAvailableByteCount(): number;
-  /** Writes `text` to an exported file and opens the share sheet. */
-  shareText(options: { fileName: string; mimeType: string; text: string }): Promise<void>;
+  /** Writes `chunks` to an exported file and opens the share sheet. If `chunks` throws, no file remains. */
+  shareText(options: { fileName: string; mimeType: string; chunks: AsyncIterable<string> }): Promise<void>;
   /** Prints `html` to an exported PDF and opens the share sheet. */
   sharePdf(options: { fileName: string; html: string }): Promise<void>;
   /** Deletes every stored and exported file. */

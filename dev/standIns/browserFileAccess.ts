@@ -3,6 +3,7 @@ import type { FileAccess } from '@/adapters/fileAccess/types';
 
 const CACHE_NAME = 'lulltide-files';
 const PATH_PREFIX = '/files/';
+const CHUNK_BYTE_COUNT = 256 * 1024;
 
 function downloadBlob(blob: Blob, fileName: string): void {
   const link = document.createElement('a');
@@ -24,10 +25,21 @@ export function createBrowserFileAccess(): FileAccess {
   return {
     pickFiles,
     deleteStoredFile,
-    readText: async (file) => (await fetch(file.uri)).text(),
     getStoredFileUri: (fileName) => objectUrls.get(fileName) ?? null,
     getAvailableByteCount: () => Infinity,
-    shareText: async ({ fileName, mimeType, text }) => downloadBlob(new Blob([text], { type: mimeType }), fileName),
+
+    async *readChunks(file, startByte = 0) {
+      const blob = await (await fetch(file.uri)).blob();
+      for (let offset = startByte; offset < blob.size; offset += CHUNK_BYTE_COUNT) {
+        yield new Uint8Array(await blob.slice(offset, offset + CHUNK_BYTE_COUNT).arrayBuffer());
+      }
+    },
+
+    async shareText({ fileName, mimeType, chunks }) {
+      const parts: string[] = [];
+      for await (const chunk of chunks) parts.push(chunk);
+      downloadBlob(new Blob(parts, { type: mimeType }), fileName);
+    },
 
     async listStoredFileNames() {
       const cache = await caches.open(CACHE_NAME);

@@ -119,6 +119,7 @@ export function createPlayback({ store, audioPlayer, fileAccess, savePlayerState
   function play(): void {
     if (isTrackLoaded) {
       setPlaying(true);
+      applyVolume();
       audioPlayer.play();
     } else if (store.getState().currentTrackId === null) {
       switchTrack(findTrackId('next', true), true);
@@ -157,8 +158,9 @@ export function createPlayback({ store, audioPlayer, fileAccess, savePlayerState
     if (isSaveDue || isPlaying !== previous.isPlaying) savePosition();
     if (sleepTimer.getRemainingMs() === 0) {
       pause();
-      setSleepTimer(null);
-    } else if (sleepTimer.getRemainingMs() !== null) {
+      // The volume stays faded until playback resumes, because the output still holds buffered audio.
+      sleepTimer.setMinutes(null);
+    } else if (isPlaying) {
       applyVolume();
     }
   }
