@@ -83,10 +83,13 @@ export function createPlayback({ store, audioPlayer, fileAccess, savePlayerState
     else stopPlayer();
   }
 
-  /** At the end of the queue, returns to its start and plays on only if a sleep timer is set. */
+  /** Past the end of the queue, playback continues only with a sleep timer. */
+  function shouldContinue(): boolean {
+    return findTrackId('next', false) !== null || sleepTimer.getRemainingMs() !== null;
+  }
+
   function advanceQueue(): void {
-    const hasNextTrack = findTrackId('next', false) !== null;
-    switchTrack(findTrackId('next', true), hasNextTrack || sleepTimer.getRemainingMs() !== null);
+    switchTrack(findTrackId('next', true), shouldContinue());
   }
 
   function markUnavailable(trackId: string): void {
@@ -156,22 +159,25 @@ export function createPlayback({ store, audioPlayer, fileAccess, savePlayerState
     store.setState({ positionSec });
     const isSaveDue = positionSec !== previous.positionSec && positionSec % POSITION_SAVE_INTERVAL_SEC === 0;
     if (isSaveDue || isPlaying !== previous.isPlaying) savePosition();
-    if (sleepTimer.getRemainingMs() === 0) {
-      pause();
-      // The volume stays faded until playback resumes, because the output still holds buffered audio.
-      sleepTimer.setMinutes(null);
-    } else if (isPlaying) {
-      applyVolume();
-    }
+    if (isPlaying) applyVolume();
+  }
+
+  function handleTrackEnd(trackId: string, hasFailed: boolean): void {
+    if (hasFailed) markUnavailable(trackId);
+    else store.setState({ positionSec: 0 });
+    advanceQueue();
   }
 
   function handleEvent(event: PlayerEvent): void {
     const { currentTrackId } = store.getState();
     if (!isTrackLoaded || currentTrackId === null) return;
-    if (event.type === 'progress') return handleProgress(event.isPlaying, event.positionSec);
-    if (event.type === 'failed') markUnavailable(currentTrackId);
-    else store.setState({ positionSec: 0 });
-    advanceQueue();
+    if (event.type === 'progress') handleProgress(event.isPlaying, event.positionSec);
+    else handleTrackEnd(currentTrackId, event.type === 'failed');
+    if (sleepTimer.getRemainingMs() === 0) {
+      pause();
+      // The volume stays faded until playback resumes, because the output still holds buffered audio.
+      sleepTimer.setMinutes(null);
+    }
   }
 
   audioPlayer.onEvent(handleEvent);
@@ -208,7 +214,7 @@ export function createPlayback({ store, audioPlayer, fileAccess, savePlayerState
       const { currentTrackId, isPlaying } = store.getState();
       if (trackId !== currentTrackId) return;
       const nextTrackId = findTrackId('next', true);
-      switchTrack(nextTrackId === trackId ? null : nextTrackId, isPlaying);
+      switchTrack(nextTrackId === trackId ? null : nextTrackId, isPlaying && shouldContinue());
     },
 
     reset() {
