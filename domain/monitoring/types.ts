@@ -1,4 +1,4 @@
-import type { EventType, SignalLossCause } from '@/domain/sleep/types';
+import type { EventType, SignalLossCause, SleepSegment } from '@/domain/sleep/types';
 
 export type MonitorStatus = 'finding' | 'normal' | 'slow' | 'fast' | 'apnea' | 'awake' | 'offMat' | 'noSignal';
 
@@ -32,7 +32,8 @@ export interface Alarm {
   batterySource: BatterySource | null;
 }
 
-export type Notice = 'matBatteryLow' | 'phoneBatteryLow' | 'roomCold' | 'roomWarm' | 'offMat';
+export const NOTICES = ['matBatteryLow', 'phoneBatteryLow', 'roomCold', 'roomWarm', 'offMat'] as const;
+export type Notice = (typeof NOTICES)[number];
 
 export type PreflightProblem =
   | 'notificationsDenied'
@@ -41,3 +42,17 @@ export type PreflightProblem =
   | 'alarmVolumeLow'
   | 'matBatteryLow'
   | 'phoneBatteryLow';
+
+export type SegmentStart = Omit<SleepSegment, 'endAt'>;
+
+export interface SessionEnd {
+  at: number;
+  state: 'ended' | 'interrupted';
+}
+
+/** What the monitor reports for the sleep log. */
+export type RecorderCommand =
+  | { kind: 'start'; at: number }
+  | { kind: 'segment'; segment: SegmentStart }
+  | { kind: 'event'; alarm: Alarm }
+  | { kind: 'end'; end: SessionEnd };

@@ -1,0 +1,174 @@
+import { nanoid } from 'nanoid/non-secure';
+
+import type { DeviceControl } from '@/adapters/deviceControl/types';
+import type { MatLink } from '@/adapters/matLink/types';
+import type { MatStatus } from '@/domain/mat/types';
+import { getSoundingAlarm } from '@/domain/monitoring/alarmRules';
+import { getDischargingPercent } from '@/domain/monitoring/battery';
+import { createMonitor } from '@/domain/monitoring/monitor';
+import { createMonitoringClock } from '@/domain/monitoring/monitoringClock';
+import type { MonitorReadings } from '@/domain/monitoring/types';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import type { AlarmService } from '@/services/alarms/types';
+import type { MatService } from '@/services/mat/types';
+import type { SettingsService } from '@/services/settings/settingsService';
+import type { SessionRecorder } from '@/services/sleep/types';
+import type { StorageService } from '@/services/storage/storageService';
+
+import { watchLinkProblem } from './linkWatcher';
+import { checkpointCollection } from './monitoringRepository';
+import { runRecorderCommand } from './recorderCommands';
+import type { MonitoringState } from './types';
+
+/** Bounds how late an alarm can be while no packets arrive. */
+const EVALUATION_INTERVAL_MS = 200;
+const BATTERY_POLL_INTERVAL_MS = 5 * SECOND_MS;
+
+export interface RunDependencies {
+  matLink: Pick<MatLink, 'onDisconnect'>;
+  deviceControl: DeviceControl;
+  storage: StorageService;
+  settings: SettingsService;
+  mat: MatService;
+  sleep: SessionRecorder;
+  alarms: AlarmService;
+}
+
+export interface RunOptions {
+  startAt: number;
+  matId: string;
+  isResumingSession: boolean;
+  onStateChange(state: Pick<MonitoringState, 'now' | 'status' | 'readings' | 'alarms' | 'notices'>): void;
+  onWaveformSamples(samples: readonly number[]): void;
+}
+
+/** Monitoring from Start to Stop: feeds the monitor with packets and the time, and carries out its decisions. */
+export interface MonitoringRun {
+  acknowledge(): void;
+  stop(): void;
+}
+
+export function startMonitoringRun(dependencies: RunDependencies, options: RunOptions): MonitoringRun {
+  const { deviceControl, storage, settings, mat, sleep, alarms } = dependencies;
+  const { startAt, matId, isResumingSession } = options;
+  const clock = createMonitoringClock(startAt, { monotonicMs: performance.now(), wallClockAt: Date.now() });
+  const monitor = createMonitor({
+    startAt,
+    isResumingSession,
+    settings: settings.store.getState().settings,
+    createId: nanoid,
+  });
+  const { state, pendingCommands } = monitor;
+  let appliedState = { ...state };
+  let isStopped = false;
+  let nextTickAt = startAt;
+  let nextBatteryPollAt = startAt;
+  let nextCheckpointAt = startAt;
+
+  function getNow(): number {
+    return clock.advance(performance.now(), Date.now());
+  }
+
+  /** Returns the first multiple of `intervalMs` from the start that is after `now`, so that jitter does not add up. */
+  function getNextDueAt(now: number, intervalMs: number): number {
+    return now - ((now - startAt) % intervalMs) + intervalMs;
+  }
+
+  function applyAlarmChanges(now: number): void {
+    const { disconnectAlarmAt } = state;
+    if (state.alarms !== appliedState.alarms) alarms.setSoundingAlarm(getSoundingAlarm(state.alarms));
+    if (state.notices !== appliedState.notices) alarms.setNotices(state.notices);
+    if (disconnectAlarmAt !== appliedState.disconnectAlarmAt) {
+      alarms.scheduleDisconnectAlarm(disconnectAlarmAt === null ? null : disconnectAlarmAt - now);
+    }
+    appliedState = { ...state };
+  }
+
+  function runPendingCommands(): void {
+    for (const command of pendingCommands.splice(0)) runRecorderCommand(sleep, command, matId);
+  }
+
+  async function pollPhoneBattery(): Promise<void> {
+    const battery = await deviceControl.getBattery();
+    if (!isStopped) update((now) => monitor.handlePhoneBattery(getDischargingPercent(battery), now));
+  }
+
+  function handleTick(now: number, { bpm, soundDb, tempC }: MonitorReadings): void {
+    nextTickAt = getNextDueAt(now, SECOND_MS);
+    alarms.handleTick();
+    sleep.recordTick(now, soundDb === null || tempC === null ? null : { bpm, soundDb, tempC });
+    if (now >= nextBatteryPollAt) {
+      nextBatteryPollAt = getNextDueAt(now, BATTERY_POLL_INTERVAL_MS);
+      void pollPhoneBattery();
+    }
+    if (now >= nextCheckpointAt) {
+      nextCheckpointAt = getNextDueAt(now, MINUTE_MS);
+      void storage.write(checkpointCollection, { savedAt: Date.now(), monitoringClockAt: now });
+    }
+  }
+
+  /** The order matters: the sound comes first, so that neither storage nor rendering can delay it. */
+  function applyDecisions(now: number): void {
+    const isTickDue = now >= nextTickAt;
+    const isPublishDue =
+      isTickDue ||
+      state.status !== appliedState.status ||
+      state.alarms !== appliedState.alarms ||
+      state.notices !== appliedState.notices;
+    const readings = isPublishDue ? monitor.takeReadings() : null;
+    if (isPublishDue || state.disconnectAlarmAt !== appliedState.disconnectAlarmAt) applyAlarmChanges(now);
+    if (pendingCommands.length > 0) runPendingCommands();
+    if (readings === null) return;
+    if (isTickDue) handleTick(now, readings);
+    options.onStateChange({ now, readings, status: state.status, alarms: state.alarms, notices: state.notices });
+  }
+
+  function update(applyInput: (now: number) => void): void {
+    const now = getNow();
+    applyInput(now);
+    applyDecisions(now);
+  }
+
+  function evaluate(): void {
+    update(monitor.evaluate);
+  }
+
+  function handleSamples(samples: readonly number[]): void {
+    const now = getNow();
+    monitor.handleSamples(samples, now);
+    applyDecisions(now);
+    sleep.recordSamples(samples, now);
+    if (state.isWatching) options.onWaveformSamples(samples);
+  }
+
+  function handleStatus(status: MatStatus): void {
+    update((now) => monitor.handleStatus(status, now));
+  }
+
+  const timer = setInterval(evaluate, EVALUATION_INTERVAL_MS);
+  const subscriptions = [
+    mat.onBreathSamples(handleSamples),
+    mat.onStatus(handleStatus),
+    watchLinkProblem(dependencies, (problem) => update((now) => monitor.setLinkProblem(problem, now))),
+    settings.store.subscribe((next) => update((now) => monitor.setSettings(next.settings, now))),
+    deviceControl.onForegroundChange(evaluate),
+  ];
+  // The status from just before Start lets the session begin without waiting up to a second for the next one.
+  const recentStatus = mat.store.getState().status;
+  if (recentStatus === null) evaluate();
+  else handleStatus(recentStatus);
+
+  return {
+    acknowledge: () => update(monitor.acknowledge),
+
+    stop() {
+      isStopped = true;
+      clearInterval(timer);
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      alarms.reset();
+      void storage.remove(checkpointCollection);
+      monitor.stop(getNow());
+      runPendingCommands();
+    },
+  };
+}
