@@ -25,7 +25,7 @@ export interface AlarmOutputStatus {
   canRaiseVolume: boolean;
   /** AlarmKit on iOS, exact alarms on Android. `unavailable` on older iOS and without the native module. */
   permission: PermissionStatus | 'unavailable';
-  /** Where media plays. `name` is that of an external output. */
+  /** Where media plays. `name` is the one that the OS reports. */
   mediaOutput: { kind: 'phoneSpeaker' | 'bluetooth' | 'wired' | 'unknown'; name: string | null };
 }
 
@@ -39,6 +39,6 @@ export interface AlarmOutput {
   /** Cancels or silences the alarm, including one scheduled by an earlier process. */
   cancelAlarm(id: string): Promise<void>;
   getStatus(): Promise<AlarmOutputStatus>;
-  /** Shows the AlarmKit prompt on iOS and opens the exact-alarm setting on Android. */
+  /** Shows the AlarmKit prompt on iOS, or Settings once it was denied. Opens the exact-alarm setting on Android. */
   requestPermission(): Promise<void>;
 }

@@ -24,5 +24,6 @@ export interface DeviceControl {
   stopBackgroundMonitoring(): Promise<void>;
   openAppSettings(): Promise<void>;
   openBluetoothSettings(): Promise<void>;
+  /** Rejects on a device that cannot make calls. */
   openDialler(phoneNumber: string): Promise<void>;
 }

@@ -22,6 +22,7 @@ export interface NotificationTap {
 }
 
 export interface Notifier {
+  /** Also `denied` if the user has muted an Android alarm channel. */
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Replaces a pending notification that has the same id. Resolves with false if the permission is not granted. */
@@ -30,6 +31,6 @@ export interface Notifier {
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;
   getPendingIds(): Promise<string[]>;
-  /** A new listener also receives the tap that launched the app. */
+  /** A new listener at once receives the latest tap, such as the one that launched the app. */
   onTap(listener: (tap: NotificationTap) => void): Unsubscribe;
 }
