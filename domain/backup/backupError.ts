@@ -1,5 +1,5 @@
 export type BackupErrorCode =
-  'monitoringActive' | 'tooLarge' | 'foreignFile' | 'newerVersion' | 'truncated' | 'corrupt' | 'unreadableValues';
+  'monitoringActive' | 'tooLarge' | 'foreignFile' | 'newerVersion' | 'truncated' | 'corrupt' | 'unreadableValue';
 
 /** A refusal whose cause can be shown to the parent. Any other error is a failure of the file system or storage. */
 export class BackupError extends Error {
