@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 
 import type { TempUnit } from '@/domain/settings/settings';
+import { convertFromCelsius } from '@/domain/settings/temperature';
 
 /** Shown in place of an unknown reading. */
 export const UNKNOWN_VALUE = '–';
@@ -38,10 +39,6 @@ export function formatStopwatch(secondCount: number): string {
   return hours === 0 ? `${minutes}:${seconds}` : `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`;
 }
 
-export function convertFromCelsius(tempC: number, unit: TempUnit): number {
-  return unit === 'C' ? tempC : tempC * 1.8 + 32;
-}
-
 /** "19.4 °C". */
 export function formatTemperature(tempC: number | null, unit: TempUnit, fractionDigitCount = 1): string {
   return tempC === null ? UNKNOWN_VALUE : `${convertFromCelsius(tempC, unit).toFixed(fractionDigitCount)} °${unit}`;
@@ -50,4 +47,9 @@ export function formatTemperature(tempC: number | null, unit: TempUnit, fraction
 /** "1 track" or "4 tracks". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** "82%". */
+export function formatPercent(percent: number | null): string {
+  return percent === null ? UNKNOWN_VALUE : `${Math.round(percent)}%`;
 }

@@ -13,6 +13,8 @@ const FIRST_GENERATION = 1;
 const versionSchema = z.object({ formatVersion: z.int() });
 const pointerSchema = versionSchema.extend({ generation: z.int() });
 
+type StoredEntry = readonly [key: string, value: unknown];
+
 export interface StorageState {
   status: 'closed' | 'open' | 'newerFormat' | 'unreadable';
   hasUnsavedWrites: boolean;
@@ -33,8 +35,11 @@ export interface StorageService {
   listPartitions(collection: Collection): Promise<string[]>;
   /** Retries the queued writes now. */
   flush(): Promise<boolean>;
-  /** Writes `entries` (key and value) to a new generation and switches to it. On rejection nothing has changed. */
-  replaceAll(entries: Iterable<readonly [string, unknown]>, onProgress?: (writeCount: number) => void): Promise<void>;
+  /** Writes `entries` to a new generation and switches to it. On rejection nothing has changed. */
+  replaceAll(
+    entries: Iterable<StoredEntry> | AsyncIterable<StoredEntry>,
+    onProgress?: (writeCount: number) => void,
+  ): Promise<void>;
   /** Removes every stored key and leaves the storage open and empty. */
   clear(): Promise<void>;
 }
@@ -140,7 +145,7 @@ export function createStorageService({ keyValueStorage }: { keyValueStorage: Key
       await removeOtherGenerations();
       try {
         let writeCount = 0;
-        for (const [key, value] of entries) {
+        for await (const [key, value] of entries) {
           await keyValueStorage.setItem(getGenerationPrefix(generation + 1) + key, JSON.stringify(value));
           writeCount += 1;
           onProgress?.(writeCount);

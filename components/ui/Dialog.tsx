@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+import { Card } from './Card';
+import { ModalLayer } from './ModalLayer';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  /** Without it, the dialog cannot be dismissed. */
+  onRequestClose?: () => void;
+  /** Buttons or a progress bar. They stay in view when the text scrolls. */
+  children: ReactNode;
+}
+
+export function Dialog({ title, message, onRequestClose = () => {}, children }: DialogProps): ReactNode {
+  return (
+    <ModalLayer onRequestClose={onRequestClose}>
+      <View style={styles.container}>
+        <Backdrop onPress={onRequestClose} />
+        <Card role="alertdialog" aria-label={title} style={styles.dialog}>
+          <ScrollView style={styles.scrollView} contentContainerStyle={styles.stack}>
+            <AppText role="heading" variant="section" isCentered>
+              {title}
+            </AppText>
+            <AppText color="textBody" isCentered>
+              {message}
+            </AppText>
+          </ScrollView>
+          <View style={styles.stack}>{children}</View>
+        </Card>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '85%',
+    gap: SPACING.xl,
+    padding: SPACING.xxl,
+    borderRadius: RADIUS.xl,
+  },
+  scrollView: { flexGrow: 0 },
+  stack: { gap: SPACING.sm },
+});
