@@ -1,0 +1,105 @@
+import { format } from 'date-fns';
+
+import type { DeviceControl } from '@/adapters/deviceControl/types';
+import type { FileAccess } from '@/adapters/fileAccess/types';
+import { createReport } from '@/domain/report/report';
+import type { ReportSource } from '@/domain/report/types';
+import { getDayRange } from '@/domain/sleep/days';
+import { isBreathingAlarm } from '@/domain/sleep/events';
+import { getSessionRange } from '@/domain/sleep/session';
+import type { EventWaveform, TimeRange } from '@/domain/sleep/types';
+import type { FeedingService } from '@/services/feeding/feedingService';
+import type { SettingsService } from '@/services/settings/settingsService';
+import type { SessionDetail, SessionReference, SleepService } from '@/services/sleep/types';
+
+import { renderReportHtml } from './html/reportHtml';
+
+/** Each method makes a PDF and opens the share sheet, and rejects if either fails. Unreadable data is stated in the PDF. */
+export interface ReportService {
+  shareSessionReport(reference: SessionReference): Promise<void>;
+  /** Covers the last `dayCount` calendar days, up to now. */
+  shareRangeReport(dayCount: 7 | 30): Promise<void>;
+}
+
+interface ReportDependencies {
+  settings: SettingsService;
+  sleep: Pick<SleepService, 'readSessions' | 'readSession' | 'readWaveform'>;
+  feeding: Pick<FeedingService, 'getFeeds'>;
+  fileAccess: Pick<FileAccess, 'sharePdf'>;
+  deviceControl: Pick<DeviceControl, 'getLocale'>;
+}
+
+interface ReportRequest {
+  scope: ReportSource['scope'];
+  range: TimeRange;
+  records: SessionDetail[];
+  hasEverySession: boolean;
+  /** Ends the file name, which has no personal data. */
+  fileNameSuffix: string;
+}
+
+export function createReportService({
+  settings,
+  sleep,
+  feeding,
+  fileAccess,
+  deviceControl,
+}: ReportDependencies): ReportService {
+  async function readSource({ scope, range, records, hasEverySession }: ReportRequest): Promise<ReportSource> {
+    let isComplete = hasEverySession && records.every((record) => record.isComplete);
+    function markIncomplete(): null {
+      isComplete = false;
+      return null;
+    }
+
+    const feeds = (await feeding.getFeeds(range.startAt, range.endAt).catch(markIncomplete)) ?? [];
+    const waveformsByEventId = new Map<string, EventWaveform>();
+    // One read at a time, so that packets from the mat are handled in between.
+    for (const { id } of records.flatMap(({ events }) => events).filter(isBreathingAlarm)) {
+      const waveform = await sleep.readWaveform(id).catch(markIncomplete);
+      if (waveform) waveformsByEventId.set(id, waveform);
+    }
+    const { baby, settings: currentLimits } = settings.store.getState();
+    return { scope, range, records, feeds, waveformsByEventId, baby, currentLimits, isComplete, createdAt: Date.now() };
+  }
+
+  async function shareReport(request: ReportRequest): Promise<void> {
+    const html = renderReportHtml(createReport(await readSource(request)), {
+      tempUnit: settings.store.getState().settings.tempUnit,
+      uses24HourClock: deviceControl.getLocale().uses24HourClock,
+    });
+    await fileAccess.sharePdf({ fileName: `Lulltide-report-${request.fileNameSuffix}.pdf`, html });
+  }
+
+  return {
+    async shareSessionReport(reference) {
+      const record = await sleep.readSession(reference);
+      if (!record) throw new Error(`Cannot report on sessionId "${reference.sessionId}": no readable month lists it.`);
+      await shareReport({
+        scope: 'session',
+        range: getSessionRange(record.session),
+        records: [record],
+        hasEverySession: true,
+        fileNameSuffix: format(record.session.startAt, 'yyyy-MM-dd-HHmm'),
+      });
+    },
+
+    async shareRangeReport(dayCount) {
+      const now = Date.now();
+      // A range excludes its end, so this one includes the current millisecond.
+      const range = { startAt: getDayRange(now, dayCount).startAt, endAt: now + 1 };
+      const { sessions, isComplete } = await sleep.readSessions(range);
+      const results = await Promise.all(
+        sessions.map(({ id, startAt }) => sleep.readSession({ sessionId: id, startAt })),
+      );
+      const records = results.filter((record) => record !== null);
+      await shareReport({
+        scope: 'days',
+        range,
+        records,
+        hasEverySession: isComplete && records.length === sessions.length,
+        fileNameSuffix: `${format(now, 'yyyy-MM-dd')}-${dayCount}-days`,
+      });
+    },
+  };
+}
