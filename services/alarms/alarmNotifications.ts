@@ -6,7 +6,8 @@ import { NOTICE_MESSAGES } from '@/utils/monitorLabels';
 import { createWallClockInterval } from './wallClockInterval';
 
 const ALARM_ID = 'alarm';
-const REPEAT_INTERVAL_MS = 30 * SECOND_MS;
+/** The sound of a notification plays once, for 16 s. */
+const REPEAT_INTERVAL_MS = 20 * SECOND_MS;
 
 type AlarmContent = Pick<NotificationRequest, 'title' | 'body' | 'sound'>;
 

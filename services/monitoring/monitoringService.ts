@@ -69,16 +69,22 @@ export function createMonitoringService(dependencies: Dependencies): MonitoringS
     if (matId === undefined || Math.abs(elapsedMs) > RESUME_TIMEOUT_MS) {
       sleep.closeAbandonedSession();
       store.setState({ interruptedAt: savedAt });
+      // iOS can launch the app in the background, where the watchdog must keep telling the parent.
+      if (deviceControl.isForeground()) alarms.reset();
       return;
     }
     const startAt = Math.max(monitoringClockAt + Math.max(0, elapsedMs), sessionEndAt ?? 0);
+    alarms.reset();
     sleep.resumeAbandonedSession(startAt);
     startRun(matId, startAt, sessionEndAt !== null);
   }
 
-  // Android lets an app start a foreground service only from the foreground.
   deviceControl.onForegroundChange((isForeground) => {
-    if (isForeground && !store.getState().canRunInBackground) void startBackgroundMonitoring();
+    if (!isForeground) return;
+    const { canRunInBackground, interruptedAt } = store.getState();
+    // Android lets an app start a foreground service only from the foreground.
+    if (!canRunInBackground) void startBackgroundMonitoring();
+    if (interruptedAt !== null) alarms.reset();
   });
 
   return {
@@ -89,13 +95,14 @@ export function createMonitoringService(dependencies: Dependencies): MonitoringS
     async load() {
       const checkpoint = await storage.read(checkpointCollection).catch(() => null);
       if (run !== null) return;
-      alarms.reset();
       store.setState(IDLE_STATE);
       const sessionEndAt = sleep.getAbandonedSessionEndAt();
       if (checkpoint !== null) {
         resumeOrInterrupt(checkpoint, sessionEndAt);
       } else if (sessionEndAt !== null) {
         resumeOrInterrupt({ savedAt: sessionEndAt, monitoringClockAt: sessionEndAt }, sessionEndAt);
+      } else {
+        alarms.reset();
       }
     },
 
