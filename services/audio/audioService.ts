@@ -60,12 +60,11 @@ export function createAudioService({ storage, audioPlayer, fileAccess, alarmOutp
   }
 
   function queueTrack(trackId: string, index = MAX_QUEUE_LENGTH): boolean {
-    const { tracks, queue, currentTrackId, resumePositions } = store.getState();
+    const { tracks, queue } = store.getState();
     const nextQueue = insertTrackId(queue, trackId, index);
     if (nextQueue.length > MAX_QUEUE_LENGTH || !tracks.some(({ id }) => id === trackId)) return false;
     saveQueue(nextQueue);
-    if (currentTrackId === null)
-      store.setState({ currentTrackId: trackId, positionSec: resumePositions[trackId] ?? 0 });
+    playback.selectAvailableTrack();
     return true;
   }
 
@@ -82,6 +81,7 @@ export function createAudioService({ storage, audioPlayer, fileAccess, alarmOutp
   function refreshAvailability(): void {
     const missingTracks = store.getState().tracks.filter(({ fileName }) => !fileAccess.getStoredFileUri(fileName));
     store.setState({ unavailableTrackIds: missingTracks.map(({ id }) => id) });
+    playback.selectAvailableTrack();
   }
 
   /** Such files remain when the app is killed during an import or a deletion. */
@@ -100,7 +100,7 @@ export function createAudioService({ storage, audioPlayer, fileAccess, alarmOutp
     ]);
     const tracks = storedTracks ?? [];
     const queue = (storedQueue ?? []).filter((trackId) => tracks.some(({ id }) => id === trackId));
-    const currentTrackId = queue.find((id) => id === player?.currentTrackId) ?? queue.at(0) ?? null;
+    const currentTrackId = queue.find((id) => id === player?.currentTrackId) ?? null;
     // An unlisted file only occupies space, and the next load tries again.
     await deleteUnlistedFiles(tracks).catch(() => undefined);
     return {
@@ -145,7 +145,8 @@ export function createAudioService({ storage, audioPlayer, fileAccess, alarmOutp
       savePlayerState();
       await saveTracks(store.getState().tracks.filter(({ id }) => id !== trackId));
       // Also after a failed write: deleting the file may free the space that the retry needs.
-      await fileAccess.deleteStoredFile(track.fileName);
+      // A file that cannot be deleted now is unlisted, so the next load deletes it.
+      await fileAccess.deleteStoredFile(track.fileName).catch(() => undefined);
     },
 
     async refreshOutput() {

@@ -7,6 +7,7 @@ import { getEffectiveVolume } from '@/domain/audio/volume';
 import { getCurrentTrack, type AudioStore } from './audioStore';
 import { createSleepTimer } from './sleepTimer';
 
+export const SEEK_STEP_SEC = 15;
 const POSITION_SAVE_INTERVAL_SEC = 15;
 /** Later than this into a track, `skipToPrevious` restarts it. An audiobook is never restarted that way. */
 const RESTART_THRESHOLD_SEC = 3;
@@ -18,6 +19,7 @@ export interface PlaybackControls {
   skipToNext(): void;
   skipToPrevious(): void;
   seekTo(positionSec: number): void;
+  seekByStep(direction: 1 | -1): void;
   /** `volume` is from 0 to 1. */
   setVolume(volume: number): void;
   setDucked(isDucked: boolean): void;
@@ -29,6 +31,8 @@ export interface Playback {
   controls: PlaybackControls;
   /** Selects another track if `trackId` is the current one. Call it before the track leaves the queue. */
   releaseTrack(trackId: string): void;
+  /** Replaces a current track that is absent, or unavailable and not loaded. */
+  selectAvailableTrack(): void;
   /** Stops the player and the timer without saving. */
   reset(): void;
 }
@@ -124,8 +128,6 @@ export function createPlayback({ store, audioPlayer, fileAccess, savePlayerState
       setPlaying(true);
       applyVolume();
       audioPlayer.play();
-    } else if (store.getState().currentTrackId === null) {
-      switchTrack(findTrackId('next', true), true);
     } else {
       void loadAndPlay();
     }
@@ -188,6 +190,7 @@ export function createPlayback({ store, audioPlayer, fileAccess, savePlayerState
       pause,
       seekTo,
       setSleepTimer,
+      seekByStep: (direction) => seekTo(store.getState().positionSec + direction * SEEK_STEP_SEC),
       playTrack: (trackId) => switchTrack(trackId, true),
       skipToNext: () => switchTrack(findTrackId('next', true), store.getState().isPlaying),
 
@@ -215,6 +218,13 @@ export function createPlayback({ store, audioPlayer, fileAccess, savePlayerState
       if (trackId !== currentTrackId) return;
       const nextTrackId = findTrackId('next', true);
       switchTrack(nextTrackId === trackId ? null : nextTrackId, isPlaying && shouldContinue());
+    },
+
+    selectAvailableTrack() {
+      const { currentTrackId, unavailableTrackIds } = store.getState();
+      if (isTrackLoaded || (currentTrackId !== null && !unavailableTrackIds.includes(currentTrackId))) return;
+      const trackId = findTrackId('next', true);
+      if (trackId !== currentTrackId) switchTrack(trackId, false);
     },
 
     reset() {

@@ -53,6 +53,12 @@ describe('load', () => {
     expect((await relaunch()).getState().unavailableTrackIds).toEqual([getTrack('B').id]);
   });
 
+  test('selects the next track when the current file is missing', async () => {
+    const { getTrack, deleteFile, relaunch } = await createQueuedContext();
+    deleteFile('A');
+    expect((await relaunch()).getState().currentTrackId).toBe(getTrack('B').id);
+  });
+
   test('deletes a file left by an interrupted import', async () => {
     const { fileAccess } = await createAudioContext(new Map(), new Map([['partial.mp3', 'aud']]));
     expect(fileAccess.storedFiles.size).toBe(0);
