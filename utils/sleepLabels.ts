@@ -1,10 +1,11 @@
 import { format } from 'date-fns';
 
-import { sumEventCount } from '@/domain/sleep/events';
+import type { SleepDay } from '@/domain/sleep/days';
+import { ALARM_TYPES, sumEventCount } from '@/domain/sleep/events';
 import type { GapCause } from '@/domain/sleep/gaps';
 import { getSessionNight } from '@/domain/sleep/night';
 import type { ScoreDeduction } from '@/domain/sleep/qualityScore';
-import type { EventType, SegmentKind, SleepSession, TimeRange } from '@/domain/sleep/types';
+import type { BreathEvent, SegmentKind, SleepSession, TimeRange } from '@/domain/sleep/types';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { EVENT_LABELS } from './eventLabels';
@@ -24,8 +25,6 @@ export const GAP_CAUSE_LABELS: Record<GapCause, string> = {
   matSilent: 'Mat sent no data',
   appStopped: 'Lulltide was not running',
 };
-
-const ALARM_TYPES: readonly EventType[] = ['apnea', 'slow', 'fast', 'disconnect', 'battery'];
 
 /** "18 s" below a minute, otherwise as `formatMinutes`. */
 export function formatDuration(durationMs: number): string {
@@ -64,4 +63,26 @@ export function formatScoreDeduction({ reason, count }: ScoreDeduction): string 
   if (reason === 'awakening') return formatCount(count, 'awakening');
   if (reason === 'offMatMinute') return `${formatMinutes(count)} off the mat`;
   return formatCount(count, `${EVENT_LABELS[reason].toLowerCase()} event`);
+}
+
+/** A day without a session was not watched, which differs from a day without sleep. */
+export function formatDayTotal(day: SleepDay): string {
+  return day.sessions.length === 0 ? 'Not recorded' : formatMinutes(day.asleepMinutes);
+}
+
+/** "Lowest rate 15 breaths per minute. Acknowledged after 8 s." */
+export function formatEventDetails({ type, minBpm, maxBpm, raisedAt, acknowledgedAt }: BreathEvent): string {
+  const sentences = [
+    type === 'slow' && minBpm !== null && `Lowest rate ${Math.round(minBpm)} breaths per minute.`,
+    type === 'fast' && maxBpm !== null && `Highest rate ${Math.round(maxBpm)} breaths per minute.`,
+    acknowledgedAt === null ? 'Not acknowledged.' : `Acknowledged after ${formatDuration(acknowledgedAt - raisedAt)}.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** "19:40 – 06:35", or "19:40 – now" for the active session. */
+export function formatSessionTimes({ startAt, endAt }: SleepSession, uses24HourClock: boolean): string {
+  return endAt === null
+    ? `${formatTime(startAt, uses24HourClock)} – now`
+    : formatTimeRange({ startAt, endAt }, uses24HourClock);
 }

@@ -1,4 +1,4 @@
-import { addDays, eachDayOfInterval, startOfDay } from 'date-fns';
+import { addDays, differenceInCalendarDays, eachDayOfInterval, startOfDay } from 'date-fns';
 
 import { MINUTE_MS } from '@/domain/time';
 
@@ -19,6 +19,12 @@ export function getDayRange(lastDayAt: number, dayCount = 1): TimeRange {
     startAt: startOfDay(addDays(lastDayAt, 1 - dayCount)).getTime(),
     endAt: startOfDay(addDays(lastDayAt, 1)).getTime(),
   };
+}
+
+/** Divides the days up to today into periods of `dayCount` days, and returns the one that contains `dayAt`. */
+export function getPeriodRange(dayAt: number, dayCount: number, now: number): TimeRange {
+  const periodIndex = Math.floor(Math.max(0, differenceInCalendarDays(now, dayAt)) / dayCount);
+  return getDayRange(addDays(now, -periodIndex * dayCount).getTime(), dayCount);
 }
 
 function getAsleepMsBefore(span: AsleepSpan, at: number): number {

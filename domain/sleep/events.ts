@@ -4,6 +4,9 @@ import type { BreathEvent, EventType, SleepSession } from './types';
 
 export const MAX_NOTE_LENGTH = 140;
 
+/** Every type but `wake`, which is reported as an awakening. Most serious first. */
+export const ALARM_TYPES: readonly EventType[] = ['apnea', 'slow', 'fast', 'disconnect', 'battery'];
+
 export const eventNoteSchema = z.string().trim().max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`);
 
 /** Breathing alarms are the events that have a waveform. */

@@ -1,0 +1,64 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useCallback, useState, type ReactNode } from 'react';
+
+import { SessionReport } from '@/components/sleep/report/SessionReport';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { useServices } from '@/contexts/ServicesContext';
+import { useToast } from '@/contexts/ToastContext';
+import type { SleepSession } from '@/domain/sleep/types';
+import { useSessionActions } from '@/hooks/useSessionActions';
+import { useSleepQuery } from '@/hooks/useSleepQuery';
+import type { SleepService } from '@/services/sleep/types';
+
+import type { StackRoutes } from './routes';
+
+export function SessionReportScreen({
+  navigation,
+  route: { params },
+}: NativeStackScreenProps<StackRoutes, 'SessionReport'>): ReactNode {
+  const { report } = useServices();
+  const showToast = useToast();
+  const { deleteSession } = useSessionActions();
+  const detail = useSleepQuery(useCallback((sleep: SleepService) => sleep.readSession(params), [params]));
+  const [isSharing, setIsSharing] = useState(false);
+
+  function shareReport(): void {
+    setIsSharing(true);
+    report
+      .shareSessionReport(params)
+      .catch(() => showToast({ message: 'The report could not be shared. Try again.', isError: true }))
+      .finally(() => setIsSharing(false));
+  }
+
+  function deleteAndGoBack(session: SleepSession): void {
+    navigation.goBack();
+    deleteSession(session);
+  }
+
+  return (
+    <Screen
+      headerTitle="Session Report"
+      onBack={navigation.goBack}
+      headerAction={
+        detail && (
+          <IconButton icon="arrow-up-from-bracket" label="Share as PDF" isDisabled={isSharing} onPress={shareReport} />
+        )
+      }
+    >
+      {detail === undefined && <LoadingState label="Opening the session" />}
+      {detail === null && (
+        <EmptyState
+          icon="moon"
+          tone="sleep"
+          title="This session is not available"
+          hint="It was deleted, or it could not be read."
+          action={{ label: 'Go back', onPress: navigation.goBack }}
+        />
+      )}
+      {detail && <SessionReport detail={detail} onDelete={() => deleteAndGoBack(detail.session)} />}
+    </Screen>
+  );
+}

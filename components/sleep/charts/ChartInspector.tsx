@@ -1,0 +1,124 @@
+import { useState, type ReactNode } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { AppText } from '@/components/ui/AppText';
+import { RAISED_SHADOW } from '@/constants/colors';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+
+import { clampValue, findNearestIndex } from './geometry';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+// A screen reader crosses a longer series in this many steps.
+const MAX_STEP_COUNT = 40;
+
+interface ChartInspectorProps<Entry> {
+  /** The name that screen readers speak. */
+  label: string;
+  /** From left (`position` 0) to right (1). */
+  entries: readonly Entry[];
+  describeEntry: (entry: Entry) => { title: string; value: string };
+  /** Set with `onSelect` when the parent holds the selection. */
+  selectedIndex?: number;
+  onSelect?: (entry: Entry) => void;
+  children: ReactNode;
+}
+
+/** Shows the entry nearest to a tap in a tooltip. To a screen reader it is a slider that steps through the entries. */
+export function ChartInspector<Entry extends { position: number }>({
+  label,
+  entries,
+  describeEntry,
+  selectedIndex,
+  onSelect,
+  children,
+}: ChartInspectorProps<Entry>): ReactNode {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const [inspectedIndex, setInspectedIndex] = useState<number | null>(null);
+  const currentIndex = Math.min(selectedIndex ?? inspectedIndex ?? 0, entries.length - 1);
+
+  if (entries.length === 0) {
+    return (
+      <View accessible role="img" aria-label={`${label}. No readings.`}>
+        {children}
+      </View>
+    );
+  }
+
+  const entry = entries[currentIndex];
+  const { title, value } = describeEntry(entry);
+  const isTooltipVisible = inspectedIndex === currentIndex;
+
+  function selectEntry(index: number): void {
+    setInspectedIndex(index);
+    onSelect?.(entries[index]);
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const step = Math.ceil(entries.length / MAX_STEP_COUNT) * (nativeEvent.actionName === 'increment' ? 1 : -1);
+    selectEntry(clampValue(currentIndex + step, 0, entries.length - 1));
+  }
+
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(({ x }) => {
+      const index = findNearestIndex(entries, x / width);
+      if (index === inspectedIndex && isTooltipVisible) setInspectedIndex(null);
+      else selectEntry(index);
+    });
+
+  return (
+    <GestureDetector gesture={tapGesture} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuetext={`${title}: ${value}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
+        {children}
+        {isTooltipVisible && (
+          <>
+            <View style={[styles.cursor, { left: `${entry.position * 100}%` }]} />
+            <View style={styles.tooltipRow}>
+              <View style={{ flexGrow: entry.position }} />
+              <View style={styles.tooltip}>
+                <AppText variant="caption" color="textSecondary">
+                  {title}
+                </AppText>
+                <AppText variant="bodyStrong">{value}</AppText>
+              </View>
+              <View style={{ flexGrow: 1 - entry.position }} />
+            </View>
+          </>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cursor: {
+    position: 'absolute',
+    top: -SPACING.xs,
+    bottom: 0,
+    width: 1,
+    backgroundColor: colors.textSecondary,
+    pointerEvents: 'none',
+  },
+  tooltipRow: { position: 'absolute', bottom: '100%', left: 0, right: 0, flexDirection: 'row', pointerEvents: 'none' },
+  tooltip: {
+    flexShrink: 1,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: RAISED_SHADOW,
+  },
+}));

@@ -1,0 +1,71 @@
+import { format, isSameYear } from 'date-fns';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DailySleepChart } from '@/components/sleep/charts/DailySleepChart';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { EqualRow } from '@/components/ui/EqualRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { StatTile } from '@/components/ui/StatTile';
+import { SPACING } from '@/constants/layout';
+import { getDailyAverageMinutes, getLongestSpanMinutes, type SleepDay } from '@/domain/sleep/days';
+import type { SleepDays } from '@/hooks/useSleepDays';
+import { formatMinutes, UNKNOWN_VALUE } from '@/utils/format';
+
+interface PeriodCardProps {
+  history: SleepDays;
+  selectedDay: SleepDay;
+  now: number;
+  onSelectDay: (dayAt: number) => void;
+}
+
+function formatOptionalMinutes(minuteCount: number | null): string {
+  return minuteCount === null ? UNKNOWN_VALUE : formatMinutes(minuteCount);
+}
+
+export function PeriodCard({ history: { days, sessions }, selectedDay, now, onSelectDay }: PeriodCardProps): ReactNode {
+  const firstDay = days[0];
+  const lastDay = days[days.length - 1];
+  const lastDayFormat = isSameYear(lastDay.startAt, now) ? 'd MMM' : 'd MMM yyyy';
+  return (
+    <Card>
+      <View style={styles.navigation}>
+        <IconButton
+          icon="angle-left"
+          label={`Previous ${days.length} days`}
+          onPress={() => onSelectDay(firstDay.startAt - 1)}
+        />
+        <AppText variant="bodyStrong" isCentered style={styles.period}>
+          {`${format(firstDay.startAt, 'd MMM')} – ${format(lastDay.startAt, lastDayFormat)}`}
+        </AppText>
+        <IconButton
+          icon="angle-right"
+          label={`Next ${days.length} days`}
+          isDisabled={lastDay.endAt > now}
+          onPress={() => onSelectDay(lastDay.endAt)}
+        />
+      </View>
+      <EqualRow>
+        <StatTile
+          isOutlined
+          icon="moon"
+          label="Daily average"
+          value={formatOptionalMinutes(getDailyAverageMinutes(days, now))}
+        />
+        <StatTile
+          isOutlined
+          icon="star"
+          label="Longest stretch"
+          value={formatOptionalMinutes(getLongestSpanMinutes(sessions))}
+        />
+      </EqualRow>
+      <DailySleepChart key={firstDay.startAt} days={days} selectedDay={selectedDay} onSelectDay={onSelectDay} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  navigation: { flexDirection: 'row', alignItems: 'center', margin: -SPACING.md },
+  period: { flex: 1 },
+});
