@@ -1,0 +1,68 @@
+import { BottomTabBar, createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MonitoringStrip } from '@/components/monitor/MonitoringStrip';
+import { Icon } from '@/components/ui/Icon';
+import { TYPOGRAPHY } from '@/constants/typography';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { AudioScreen } from './audio';
+import { FeedingScreen } from '@/utils/unbuilt';
+import { MonitorTab } from './MonitorTab';
+import type { TabRoutes } from './routes';
+import { SettingsScreen } from '@/utils/unbuilt';
+import { SleepLogScreen } from '@/utils/unbuilt';
+
+const TAB_BAR_HEIGHT = 58;
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TABS: { name: keyof TabRoutes; title: string; icon: string; component: ComponentType }[] = [
+  { name: 'Monitor', title: 'Monitor', icon: 'wave-square', component: MonitorTab },
+  { name: 'SleepLog', title: 'Sleep Log', icon: 'moon', component: SleepLogScreen },
+  { name: 'Feeding', title: 'Feeding', icon: 'bottle-water', component: FeedingScreen },
+  { name: 'Audio', title: 'Audio', icon: 'music', component: AudioScreen },
+  { name: 'Settings', title: 'Settings', icon: 'gear', component: SettingsScreen },
+];
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  const isMonitorTab = props.state.routes[props.state.index].name === 'Monitor';
+  return (
+    <>
+      {!isMonitorTab && <MonitoringStrip onPress={() => props.navigation.navigate('Monitor')} />}
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
+export function TabNavigator(): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelStyle: TYPOGRAPHY.caption,
+        // Five labels have no room to grow. iOS shows them enlarged on a long press.
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {TABS.map(({ name, title, icon, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ focused }) => <Icon name={icon} size="lg" color={focused ? 'tint' : 'textSecondary'} />,
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

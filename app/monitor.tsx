@@ -1,0 +1,50 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactNode } from 'react';
+
+import { LogFeedButton } from '@/utils/unbuilt';
+import { LiveRate } from '@/components/monitor/LiveRate';
+import { MonitorBanners } from '@/components/monitor/MonitorBanners';
+import { RoomReadings } from '@/components/monitor/RoomReadings';
+import { WaveformCard } from '@/components/monitor/WaveformCard';
+import { ActiveSessionCard } from '@/utils/unbuilt';
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
+import { Screen } from '@/components/ui/Screen';
+import { useConfirm } from '@/contexts/ConfirmContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
+import { useMonitoringState } from '@/hooks/useMonitoring';
+
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+export function MonitorScreen(): ReactNode {
+  const { monitoring } = useServices();
+  const confirm = useConfirm();
+  const isVisible = useIsScreenVisible();
+  const isOffMat = useMonitoringState((state) => state.status === 'offMat');
+
+  async function requestStop(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Stop monitoring?',
+      message: 'No alarm will sound until you start again.',
+      confirmLabel: 'Stop monitoring',
+      cancelLabel: 'Keep monitoring',
+      isDestructive: true,
+    });
+    if (isConfirmed) monitoring.stop();
+  }
+
+  return (
+    <Screen footer={<Button variant="outline" icon="stop" label="Stop" onPress={() => void requestStop()} />}>
+      {isVisible && <KeepAwake />}
+      <MonitorBanners />
+      <LiveRate />
+      <WaveformCard isVisible={isVisible} />
+      {isOffMat && <LogFeedButton />}
+      <Columns primary={<RoomReadings />} secondary={<ActiveSessionCard />} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { OVERLAY_COLORS } from '@/constants/colors';
+import type { Alarm } from '@/domain/monitoring/types';
+import { isBreathingAlarm } from '@/domain/sleep/events';
+import type { EventType } from '@/domain/sleep/types';
+import { EVENT_LABELS } from '@/utils/eventLabels';
+import { getAlarmMessage } from '@/utils/monitorLabels';
+
+const APPEARANCES: Record<EventType, { color: string; icon: string }> = {
+  apnea: { color: OVERLAY_COLORS.urgent, icon: 'triangle-exclamation' },
+  disconnect: { color: OVERLAY_COLORS.urgent, icon: 'link-slash' },
+  slow: { color: OVERLAY_COLORS.urgent, icon: 'arrow-down' },
+  fast: { color: OVERLAY_COLORS.urgent, icon: 'arrow-up' },
+  battery: { color: OVERLAY_COLORS.battery, icon: 'battery-quarter' },
+  wake: { color: OVERLAY_COLORS.wake, icon: 'eye' },
+};
+
+interface AlarmContent {
+  color: string;
+  icon: string;
+  title: string;
+  message: string;
+  steps: string[];
+}
+
+function getSteps(type: EventType, babyName: string): string[] {
+  if (type !== 'apnea') return [];
+  return [
+    `Turn on a light. Look at ${babyName}’s chest and colour.`,
+    `Touch ${babyName} and call their name. Never shake a baby.`,
+    'Not breathing normally or not responding? Call emergency services now.',
+  ];
+}
+
+export function getAlarmContent(alarm: Alarm, babyName: string): AlarmContent {
+  const needsCheckNow = isBreathingAlarm(alarm) && alarm.clearedAt === null;
+  return {
+    ...APPEARANCES[alarm.type],
+    title: EVENT_LABELS[alarm.type],
+    message: needsCheckNow ? `Check ${babyName} now` : getAlarmMessage(alarm),
+    steps: getSteps(alarm.type, babyName),
+  };
+}
+
+/** The slowest rate of a slow alarm or the fastest of a fast one, so that it stays on screen after the episode. */
+export function getAlarmBpm(alarm: Alarm): number | null {
+  if (alarm.type === 'slow') return alarm.minBpm;
+  return alarm.type === 'fast' ? alarm.maxBpm : null;
+}

@@ -1,0 +1,12 @@
+export const BabySetupScreen = (props: any): any => props.children ?? null;
+export const OnboardingScreen = (props: any): any => props.children ?? null;
+export const PairMatScreen = (props: any): any => props.children ?? null;
+export const SessionReportScreen = (props: any): any => props.children ?? null;
+export const FeedingScreen = (props: any): any => props.children ?? null;
+export const SettingsScreen = (props: any): any => props.children ?? null;
+export const SleepLogScreen = (props: any): any => props.children ?? null;
+export const NextFeedCard = (props: any): any => props.children ?? null;
+export const LastNightCard = (props: any): any => props.children ?? null;
+export const LogFeedButton = (props: any): any => props.children ?? null;
+export const ActiveSessionCard = (props: any): any => props.children ?? null;
+export const DevShell = (props: any): any => props.children ?? null;
