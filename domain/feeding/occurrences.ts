@@ -42,8 +42,3 @@ export function sortByNextOccurrence(reminders: readonly FeedingReminder[], now:
         Number(second.reminder.enabled) - Number(first.reminder.enabled) || first.nextAt - second.nextAt,
     );
 }
-
-/** Returns the enabled reminder that is due first after `now`, or null if none is enabled. */
-export function getNextReminder(reminders: readonly FeedingReminder[], now: number): UpcomingReminder | null {
-  return sortByNextOccurrence(reminders, now).find(({ reminder }) => reminder.enabled) ?? null;
-}

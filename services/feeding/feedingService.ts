@@ -5,9 +5,10 @@ import type { DeviceControl } from '@/adapters/deviceControl/types';
 import type { Notifier } from '@/adapters/notifier/types';
 import { feedLogSchema, reminderSchema, type FeedingReminder, type FeedLog } from '@/domain/feeding/types';
 import { HOUR_MS } from '@/domain/time';
+import { getMonthPartition } from '@/services/storage/monthPartitions';
 import type { StorageService } from '@/services/storage/storageService';
 
-import { getFeedPartition, readFeeds, remindersCollection, removeFeed, writeFeed } from './feedingRepository';
+import { readFeeds, remindersCollection, removeFeed, writeFeed } from './feedingRepository';
 import { createReminderScheduler } from './reminderScheduler';
 
 /** Feeds this close to the launch time are kept in the store. The future is included for a clock that was set back. */
@@ -82,7 +83,7 @@ export function createFeedingService({ storage, notifier, deviceControl }: Feedi
     const previousFeed = recentFeeds.find(({ id }) => id === feedId);
     // A feed that moves to another month is written before it is removed, so that an interruption cannot lose it.
     if (nextFeed) await writeFeed(storage, nextFeed);
-    if (previousFeed && (!nextFeed || getFeedPartition(nextFeed.at) !== getFeedPartition(previousFeed.at))) {
+    if (previousFeed && (!nextFeed || getMonthPartition(nextFeed.at) !== getMonthPartition(previousFeed.at))) {
       await removeFeed(storage, previousFeed);
     }
     const otherFeeds = recentFeeds.filter(({ id }) => id !== feedId);

@@ -69,7 +69,9 @@ export function renderLimitsSection({ limitsPeriods, currentLimits }: Report): M
       ['When', 'Slow breathing', 'Fast breathing', 'No breathing'],
       rows.length > 0 ? rows : [['Current settings', ...getLimitCells(currentLimits)]],
     ),
-    renderNote('The parent can change these limits. They are settings of the app, not clinical thresholds.'),
+    renderNote(
+      'These are the parent’s settings, not clinical thresholds. A session is listed with the limits that it ended with.',
+    ),
   ]);
 }
 
