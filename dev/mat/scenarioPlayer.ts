@@ -42,7 +42,7 @@ export function createScenarioPlayer(mat: MatControls): ScenarioPlayer {
       const durationSec = samples.length / SAMPLE_RATE_HZ;
       startScenario({
         label,
-        description: `Recording of ${Math.round(durationSec)} s`,
+        description: `${Math.round(durationSec)} s`,
         steps: [{ apply: () => mat.playRecording(samples), durationSec }],
       });
     },
