@@ -6,13 +6,13 @@ import { TimeAxis, VALUE_AXIS_WIDTH } from '@/components/sleep/charts/Axes';
 import { getTimeTicks } from '@/components/sleep/charts/geometry';
 import { TrendChart } from '@/components/sleep/charts/TrendChart';
 import { Card } from '@/components/ui/Card';
+import { convertFromCelsius } from '@/domain/settings/temperature';
 import { getGaps } from '@/domain/sleep/gaps';
 import { getSessionRange } from '@/domain/sleep/session';
 import { getTrendRuns, type SeriesPoint } from '@/domain/sleep/trend';
 import type { SessionRecord } from '@/domain/sleep/types';
 import { useSettings } from '@/hooks/useSettings';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
-import { convertFromCelsius } from '@/utils/format';
 
 const CHART_HEIGHT = 64;
 
