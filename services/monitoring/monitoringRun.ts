@@ -89,8 +89,10 @@ export function startMonitoringRun(dependencies: RunDependencies, options: RunOp
   }
 
   async function pollPhoneBattery(): Promise<void> {
-    const battery = await deviceControl.getBattery();
-    if (!isStopped) update((now) => monitor.handlePhoneBattery(getDischargingPercent(battery), now));
+    // After a failed read the previous level stands until the next poll.
+    const battery = await deviceControl.getBattery().catch(() => null);
+    if (battery === null || isStopped) return;
+    update((now) => monitor.handlePhoneBattery(getDischargingPercent(battery), now));
   }
 
   function handleTick(now: number, { bpm, soundDb, tempC }: MonitorReadings): void {

@@ -53,10 +53,11 @@ export function createMonitoringService(dependencies: Dependencies): MonitoringS
       onWaveformSamples: waveformSamples.emit,
       onStateChange(state) {
         const previousStatus = store.getState().status;
-        store.setState({ ...state, isMonitoring: true, interruptedAt: null });
+        store.setState(state);
         if (state.status !== previousStatus) showBackgroundStatus();
       },
     });
+    store.setState({ isMonitoring: true, interruptedAt: null });
     mat.setMonitoringActive(true);
     audio.setMonitoringActive(true);
     void startBackgroundMonitoring();

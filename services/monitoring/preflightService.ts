@@ -24,11 +24,11 @@ export function createPreflightService(dependencies: Dependencies): PreflightSer
   const store = createStore<PreflightState>(() => ({ readiness: null, matBatteryPercent: null, problems: [] }));
 
   async function readReadiness(): Promise<PhoneReadiness> {
+    // A failed read must not block Start, and a permission that cannot be read does not pass as granted.
     const [notificationPermission, outputStatus, phoneBattery] = await Promise.all([
-      // A permission that cannot be read must neither block Start nor pass as granted.
       notifier.getPermission().catch(() => 'undetermined' as const),
       alarmOutput.getStatus(),
-      deviceControl.getBattery(),
+      deviceControl.getBattery().catch(() => ({ percent: null, isCharging: false })),
     ]);
     return { notificationPermission, alarmOutput: outputStatus, phoneBattery };
   }
