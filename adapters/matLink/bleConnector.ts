@@ -14,9 +14,9 @@ import type { PacketReceiver } from '@/domain/mat/packetReceiver';
 
 import type { MatLink } from './types';
 
-export const ANDROID_CONNECT_TIMEOUT_MS = 10_000;
-export const SETUP_TIMEOUT_MS = 10_000;
-export const CANCEL_TIMEOUT_MS = 2000;
+const ANDROID_CONNECT_TIMEOUT_MS = 10_000;
+const SETUP_TIMEOUT_MS = 10_000;
+const CANCEL_TIMEOUT_MS = 2000;
 
 /** One call of `connect`, from the attempt to the end of its link. */
 interface Connection {

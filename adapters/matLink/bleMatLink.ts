@@ -10,7 +10,7 @@ import type { BluetoothState, MatLink } from './types';
 
 const RESTORE_STATE_IDENTIFIER = 'lulltide-mat-link';
 /** The time that resumed monitoring has to take over a link that iOS restored. */
-export const RESTORED_LINK_TIMEOUT_MS = 10_000;
+const RESTORED_LINK_TIMEOUT_MS = 10_000;
 
 export function createBleMatLink(): MatLink {
   const stateEmitter = createEmitter<BluetoothState>();
