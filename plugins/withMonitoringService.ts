@@ -11,7 +11,7 @@ const SERVICE_PERMISSIONS = [
 ];
 
 /** Declares the service of react-native-background-actions with a type, which Android 14+ requires. */
-export function addMonitoringService(manifest: AndroidManifest): AndroidManifest {
+function addMonitoringService(manifest: AndroidManifest): AndroidManifest {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
   const otherServices = (application.service ?? []).filter(({ $ }) => $['android:name'] !== SERVICE_NAME);
   application.service = [

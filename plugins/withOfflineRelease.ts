@@ -6,7 +6,7 @@ import { AndroidConfig, type ConfigPlugin, withDangerousMod } from 'expo/config-
 const DEBUG_ONLY_PERMISSIONS = ['android.permission.INTERNET', 'android.permission.SYSTEM_ALERT_WINDOW'];
 
 /** Writes the manifest that Gradle merges into release builds only. */
-export async function writeReleaseManifest(androidDirectory: string): Promise<void> {
+async function writeReleaseManifest(androidDirectory: string): Promise<void> {
   await AndroidConfig.Manifest.writeAndroidManifestAsync(
     path.join(androidDirectory, 'app/src/release/AndroidManifest.xml'),
     {

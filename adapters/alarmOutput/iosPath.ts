@@ -26,7 +26,7 @@ export function createIosPath(nativeModule: IosAlarmModule, mediaLoop: MediaLoop
 
   function updateMediaLoop({ request, alarmKitState }: SoundingAlarm): void {
     const outputKind = tryCall('reading the media output', () => nativeModule.getMediaOutput().kind);
-    const isExternal = outputKind === 'bluetooth' || outputKind === 'wired';
+    const isExternal = outputKind !== undefined && outputKind !== 'phoneSpeaker';
     // An alarm on the wrong output is better than none.
     if (isExternal && alarmKitState !== 'failed') mediaLoop.stop();
     else mediaLoop.play(request.sound);
@@ -68,9 +68,8 @@ export function createIosPath(nativeModule: IosAlarmModule, mediaLoop: MediaLoop
       const permission = nativeModule.getAuthorization();
       const mediaOutput = nativeModule.getMediaOutput();
       const isMediaOnPhone = mediaOutput.kind === 'phoneSpeaker';
-      const mediaRoute = mediaOutput.kind === 'unknown' ? 'unknown' : 'external';
       return {
-        alarmRoute: permission === 'granted' || isMediaOnPhone ? 'phoneSpeaker' : mediaRoute,
+        alarmRoute: permission === 'granted' || isMediaOnPhone ? 'phoneSpeaker' : 'external',
         // AlarmKit rings at the ringer volume, which apps cannot read.
         volume: isMediaOnPhone ? nativeModule.getMediaVolume() : null,
         canRaiseVolume: false,
