@@ -19,6 +19,16 @@ export type BackupHeader = z.infer<typeof headerSchema>;
 export type BackupEntry = readonly [key: string, value: unknown];
 export type BackupFooter = z.infer<typeof footerSchema>;
 
+export interface BackupSummary {
+  createdAt: number;
+  babyName: string | null;
+  sessionCount: number;
+  feedCount: number;
+  reminderCount: number;
+  /** Values that were unreadable when the backup was made. */
+  omittedCount: number;
+}
+
 /** Returns undefined, which every schema here rejects, if `text` is not JSON. */
 function parseJson(text: string): unknown {
   try {

@@ -39,3 +39,9 @@ export function createRoomRangeFormSchema(unit: TempUnit): z.ZodType<RoomRange, 
       error: 'Lowest must be below highest.',
     });
 }
+
+/** "16 to 24 °C". */
+export function formatRoomRange(range: RoomRange, unit: TempUnit): string {
+  const { lowest, highest } = getRoomRangeFields(range, unit);
+  return `${lowest} to ${highest} °${unit}`;
+}

@@ -3,7 +3,7 @@ import { format } from 'date-fns';
 import type { FileAccess, PickedFile } from '@/adapters/fileAccess/types';
 import type { Notifier } from '@/adapters/notifier/types';
 import { BackupError } from '@/domain/backup/backupError';
-import type { BackupEntry } from '@/domain/backup/backupFormat';
+import type { BackupEntry, BackupSummary } from '@/domain/backup/backupFormat';
 import type { MatService } from '@/services/mat/types';
 import type { MonitoringService } from '@/services/monitoring/types';
 import { settingsCollection } from '@/services/settings/settingsRepository';
@@ -12,7 +12,7 @@ import type { StorageService } from '@/services/storage/storageService';
 
 import { DEVICE_COLLECTIONS } from './backupCollections';
 import { openBackup } from './backupReader';
-import { summarizeBackup, type BackupSummary } from './backupSummary';
+import { summarizeBackup } from './backupSummary';
 import { generateBackupChunks } from './backupWriter';
 import { createProgressReporter, type ProgressListener } from './progressReporter';
 

@@ -1,3 +1,4 @@
+import type { BackupSummary } from '@/domain/backup/backupFormat';
 import { feedsCollection, remindersCollection } from '@/services/feeding/feedingRepository';
 import { babyCollection } from '@/services/settings/settingsRepository';
 import { sessionsCollection } from '@/services/sleep/sleepRepository';
@@ -5,16 +6,6 @@ import { sessionsCollection } from '@/services/sleep/sleepRepository';
 import { findBackupCollection } from './backupCollections';
 import type { BackupReader } from './backupReader';
 import type { ProgressReporter } from './progressReporter';
-
-export interface BackupSummary {
-  createdAt: number;
-  babyName: string | null;
-  sessionCount: number;
-  feedCount: number;
-  reminderCount: number;
-  /** Values that were unreadable when the backup was made. */
-  omittedCount: number;
-}
 
 export async function summarizeBackup(reader: BackupReader, reportProgress: ProgressReporter): Promise<BackupSummary> {
   // A session that crosses the end of a month is listed in both months.

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { useBackup } from '@/hooks/useBackup';
+import { STOP_MONITORING_FIRST, useMonitoringGuard } from '@/hooks/useMonitoringGuard';
+
+import { BackupProgress } from './BackupProgress';
+
+export function DataSection(): ReactNode {
+  const { progress, shareBackup, restoreBackup, deleteAllData } = useBackup();
+  const { isMonitoring, runIfStopped } = useMonitoringGuard();
+
+  return (
+    <>
+      <SettingsGroup
+        title="Your data"
+        footnote="Everything stays on this phone and is left out of its cloud backup. A backup file has no password, and holds no audio or pairing."
+      >
+        <ListRow
+          icon="file-export"
+          title="Back up"
+          subtitle="One file for a new phone"
+          onPress={() => void shareBackup()}
+        />
+        <ListRow
+          icon="file-import"
+          title="Restore a backup"
+          subtitle={isMonitoring ? STOP_MONITORING_FIRST : undefined}
+          onPress={() => runIfStopped(restoreBackup)}
+        />
+        <ListRow
+          icon="trash"
+          tone="danger"
+          title="Delete all data"
+          subtitle={isMonitoring ? STOP_MONITORING_FIRST : undefined}
+          onPress={() => runIfStopped(deleteAllData)}
+        />
+      </SettingsGroup>
+      {progress && <BackupProgress {...progress} />}
+    </>
+  );
+}
