@@ -8,11 +8,11 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useIsAlarmSounding } from '@/hooks/useMonitoring';
 import { useBaby, useSettings } from '@/hooks/useSettings';
 
-import { BabySetupScreen } from '@/utils/unbuilt';
-import { OnboardingScreen } from '@/utils/unbuilt';
-import { PairMatScreen } from '@/utils/unbuilt';
+import { BabySetupScreen } from './baby-setup';
+import { OnboardingScreen } from './onboarding';
+import { PairMatScreen } from './pair-mat';
 import type { StackRoutes, TabRoutes } from './routes';
-import { SessionReportScreen } from '@/utils/unbuilt';
+import { SessionReportScreen } from './session-report';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

@@ -8,11 +8,11 @@ import { TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { AudioScreen } from './audio';
-import { FeedingScreen } from '@/utils/unbuilt';
+import { FeedingScreen } from './feeding';
 import { MonitorTab } from './MonitorTab';
 import type { TabRoutes } from './routes';
-import { SettingsScreen } from '@/utils/unbuilt';
-import { SleepLogScreen } from '@/utils/unbuilt';
+import { SettingsScreen } from './settings';
+import { SleepLogScreen } from './sleep-log';
 
 const TAB_BAR_HEIGHT = 58;
 

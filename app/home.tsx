@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { AudioCard } from '@/components/audio/AudioCard';
-import { NextFeedCard } from '@/utils/unbuilt';
+import { NextFeedCard } from '@/components/feeding/NextFeedCard';
 import { InterruptionBanner } from '@/components/home/InterruptionBanner';
 import { PreflightSheet } from '@/components/home/PreflightSheet';
 import { StartCard } from '@/components/home/StartCard';
-import { LastNightCard } from '@/utils/unbuilt';
+import { LastNightCard } from '@/components/sleep/LastNightCard';
 import { Columns } from '@/components/ui/Columns';
 import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/contexts/ServicesContext';

@@ -1,12 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
-import { LogFeedButton } from '@/utils/unbuilt';
+import { LogFeedButton } from '@/components/feeding/LogFeedButton';
 import { LiveRate } from '@/components/monitor/LiveRate';
 import { MonitorBanners } from '@/components/monitor/MonitorBanners';
 import { RoomReadings } from '@/components/monitor/RoomReadings';
 import { WaveformCard } from '@/components/monitor/WaveformCard';
-import { ActiveSessionCard } from '@/utils/unbuilt';
+import { ActiveSessionCard } from '@/components/sleep/ActiveSessionCard';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { Screen } from '@/components/ui/Screen';

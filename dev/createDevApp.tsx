@@ -7,7 +7,7 @@ import type { Services } from '@/services/createServices';
 
 import { createSimulatedMat, type SimulatedMat } from './mat/simulatedMat';
 import { savePairedState } from './pairedState';
-import { DevShell } from '@/utils/unbuilt';
+import { DevShell } from './panel/DevShell';
 import { createSampleHistory } from './sampleHistory/sampleHistory';
 import { createBrowserAdapters, type BrowserAdapters } from './standIns/browserAdapters';
 
