@@ -3,7 +3,6 @@ import type { Baby } from '@/domain/settings/baby';
 import type { Gap, GapCause } from '@/domain/sleep/gaps';
 import type {
   BreathEvent,
-  EventWaveform,
   SessionRecord,
   SleepSegment,
   SleepSession,
@@ -25,7 +24,6 @@ export interface ReportSource {
   records: SessionRecord[];
   /** Oldest first. */
   feeds: FeedLog[];
-  waveformsByEventId: ReadonlyMap<string, EventWaveform>;
   /** False if a stored value was unreadable. */
   isComplete: boolean;
 }

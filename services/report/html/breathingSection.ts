@@ -64,7 +64,7 @@ function renderSessionChart(report: Report, { uses24HourClock }: ReportFormat): 
       hourLabels,
       renderLabel(formatTime(period.endAt, uses24HourClock), PLOT.right, labelY, 'end'),
     ]),
-    renderLegend(['asleep', 'awake', 'noSignal']),
+    renderLegend(),
     renderNote(
       'Breaths per minute, averaged over each minute. Dashed lines are the alarm limits. A triangle marks a breathing alarm.',
     ),

@@ -3,7 +3,7 @@ import { format } from 'date-fns';
 import type { Report } from '@/domain/report/types';
 import { formatDate, formatTime } from '@/utils/format';
 
-import { renderAlarmsSection } from './alarmsSection';
+import { renderAlarmsSection, type WaveformReader } from './alarmsSection';
 import { renderBreathingSection } from './breathingSection';
 import type { ReportFormat } from './formatters';
 import { markup, renderNote } from './markup';
@@ -12,8 +12,13 @@ import { renderHeader, renderSummarySection, REPORT_TITLE } from './summarySecti
 import { renderDaysSection, renderFeedsSection, renderGapsSection, renderLimitsSection } from './tableSections';
 
 /** Returns a self-contained A4 document. Its title has no name, because the title becomes the PDF's metadata. */
-export function renderReportHtml(report: Report, reportFormat: ReportFormat): string {
-  const { createdAt, sessions } = report;
+export async function renderReportHtml(
+  report: Report,
+  reportFormat: ReportFormat,
+  readWaveform: WaveformReader,
+): Promise<string> {
+  const { createdAt, sessions, days } = report;
+  const alarmsSection = await renderAlarmsSection(report, reportFormat, readWaveform);
   const hasSessions = sessions.length > 0;
   const createdTime = formatTime(createdAt, reportFormat.uses24HourClock);
 
@@ -32,9 +37,9 @@ ${renderSummarySection(report, reportFormat)}
 ${hasSessions && renderBreathingSection(report, reportFormat)}
 ${renderGapsSection(report)}
 ${renderLimitsSection(report)}
-${hasSessions && renderDaysSection(report, reportFormat)}
+${hasSessions && days.length > 1 && renderDaysSection(report, reportFormat)}
 ${renderFeedsSection(report, reportFormat)}
-${renderAlarmsSection(report, reportFormat)}
+${alarmsSection}
 <footer>${renderNote(`Made on the parent’s phone on ${formatDate(createdAt)} at ${createdTime} (UTC${format(createdAt, 'xxx')}). All times are in the phone’s current time zone.`)}</footer>
 </body>
 </html>`.source;

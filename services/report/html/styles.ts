@@ -31,9 +31,10 @@ tbody th { font-weight: 400; white-space: nowrap; }
 .days tr > :nth-child(2) { width: 37%; vertical-align: middle; }
 .days thead tr > :nth-child(2) { vertical-align: bottom; }
 .days tr > :nth-child(n + 3), .totals tr > :nth-child(n + 2) { text-align: right; }
-.feeds th, .feeds td:nth-child(2) { width: 1%; padding-right: 14pt; }
+.feeds tr > :nth-child(-n + 2) { width: 1%; padding-right: 14pt; }
 .feeds b { font-weight: 600; white-space: nowrap; }
-.alarm { padding: 5pt 0 3pt; border-top: 0.5pt solid #bbb; }
+.alarm { padding: 2pt 0 4pt; border-top: 0.5pt solid #bbb; }
+.alarm svg + p { margin-top: 2pt; }
 .legend svg { display: inline-block; width: 14pt; height: 9pt; margin-right: 3pt; vertical-align: -1pt; }
 .legend span { margin-right: 12pt; white-space: nowrap; }
 svg { display: block; width: 100%; overflow: visible; }

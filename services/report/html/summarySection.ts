@@ -15,7 +15,7 @@ export const REPORT_TITLE = 'Sleep and breathing report';
 const BREATHING_ALARM_TYPES = ['apnea', 'slow', 'fast'] as const;
 const SESSION_STATE_LABELS = {
   active: 'Still running when this report was made',
-  ended: 'Ended normally',
+  ended: 'Ended',
   interrupted: 'Interrupted: the signal was lost or the app stopped',
 };
 
@@ -34,7 +34,7 @@ export function renderHeader(report: Report, reportFormat: ReportFormat): Markup
     ${baby && markup`<p class="name">${renderUserText(baby.name)}</p><p>Born ${formatDate(parseISO(baby.birthDate))}, aged ${formatAge(baby.birthDate, period.endAt)} at the end of this period</p>`}
     <p>${formatPeriod(report, reportFormat)}</p>
     <p class="notice"><strong>Lulltide is not a medical device.</strong> This report describes what a sensor mat recorded at home and what the parent entered. The readings have not been clinically validated, and they are not a diagnosis or medical advice.</p>
-    ${!isComplete && markup`<p class="notice"><strong>This report is incomplete.</strong> Some saved data could not be read, so sessions, alarms, waveforms or feeds may be missing.</p>`}
+    ${!isComplete && markup`<p class="notice"><strong>This report is incomplete.</strong> Some saved data could not be read, so sessions, alarms or feeds may be missing.</p>`}
   </header>`;
 }
 

@@ -13,6 +13,11 @@ const SEGMENT_STYLES: Record<SegmentKind, { height: number; fill: string }> = {
   offMat: UNWATCHED_STYLE,
   noSignal: UNWATCHED_STYLE,
 };
+const LEGEND_ENTRIES = [
+  { kind: 'asleep', label: 'Asleep' },
+  { kind: 'awake', label: 'Awake' },
+  { kind: 'noSignal', label: 'Off the mat or no signal' },
+] as const;
 
 /** Draws `segments` over a thin baseline, which shows wherever monitoring was off. */
 export function renderSegments(segments: readonly SleepSegment[], range: TimeRange, scaleX: Scale): Markup {
@@ -27,14 +32,12 @@ export function renderStrip(segments: readonly SleepSegment[], range: TimeRange)
   return markup`<svg class="strip" viewBox="0 0 ${STRIP_WIDTH} ${STRIP_HEIGHT}" preserveAspectRatio="none" aria-hidden="true">${renderSegments(segments, range, scaleX)}</svg>`;
 }
 
-/** `null` is the entry for time outside every session. */
-export function renderLegend(kinds: readonly ('asleep' | 'awake' | 'noSignal' | null)[]): Markup {
-  const labels = { asleep: 'Asleep', awake: 'Awake', noSignal: 'Off the mat or no signal' };
+/** `baselineLabel` adds an entry for the time that no segment covers. */
+export function renderLegend(baselineLabel?: string): Markup {
   const range = { startAt: 0, endAt: 1 };
-  const entries = kinds.map((kind) =>
-    kind === null
-      ? markup`<span>${renderStrip([], range)}Monitoring off</span>`
-      : markup`<span>${renderStrip([{ ...range, kind, cause: null }], range)}${labels[kind]}</span>`,
+  const entries = LEGEND_ENTRIES.map(
+    ({ kind, label }) => markup`<span>${renderStrip([{ ...range, kind, cause: null }], range)}${label}</span>`,
   );
-  return markup`<p class="note legend">${entries}</p>`;
+  const baselineEntry = baselineLabel !== undefined && markup`<span>${renderStrip([], range)}${baselineLabel}</span>`;
+  return markup`<p class="note legend">${entries}${baselineEntry}</p>`;
 }
