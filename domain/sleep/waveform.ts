@@ -3,6 +3,7 @@ import { SECOND_MS } from '@/domain/time';
 
 import type { SeriesPoint } from './trend';
 import type { EventWaveform, TimeRange } from './types';
+import { getValueRange, type ValueRange } from './valueRange';
 
 export const SAMPLE_INTERVAL_MS = SECOND_MS / SAMPLE_RATE_HZ;
 
@@ -12,6 +13,8 @@ const AFTER_ALARM_MS = 30 * SECOND_MS;
 const BUFFER_CAPACITY = 120 * SAMPLE_RATE_HZ;
 // A shorter delay between samples is delivery jitter.
 const MIN_GAP_MS = SECOND_MS;
+// The smallest typical breath, in counts.
+const MIN_AMPLITUDE_SPAN = 1000;
 
 /** A ring buffer of the latest breath samples. */
 export interface WaveformBuffer {
@@ -28,6 +31,14 @@ export function getWaveformRange(raisedAt: number): TimeRange {
 export function getWaveformRuns(waveform: EventWaveform): SeriesPoint[][] {
   return waveform.runs.map(({ startAt, samples }) =>
     samples.map((value, index) => ({ at: startAt + index * SAMPLE_INTERVAL_MS, value })),
+  );
+}
+
+/** The vertical scale for drawing `waveform`. Sensor noise alone is not scaled up to look like breathing. */
+export function getWaveformValueRange(waveform: EventWaveform): ValueRange {
+  return getValueRange(
+    waveform.runs.flatMap(({ samples }) => samples),
+    MIN_AMPLITUDE_SPAN,
   );
 }
 

@@ -6,12 +6,13 @@ import type { ToneName } from '@/constants/colors';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { SeriesPoint } from '@/domain/sleep/trend';
 import type { TimeRange } from '@/domain/sleep/types';
+import { getValueRange } from '@/domain/sleep/valueRange';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 
 import { ValueAxis } from './Axes';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartInspector } from './ChartInspector';
-import { getTimePosition, getValuePosition, getValueRange } from './geometry';
+import { getTimePosition, getValuePosition } from './geometry';
 import { SeriesLine } from './SeriesLine';
 import { ValueGrid } from './ValueGrid';
 

@@ -6,20 +6,18 @@ import { applyOpacity } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { BreathEvent, EventWaveform } from '@/domain/sleep/types';
-import { getWaveformRuns } from '@/domain/sleep/waveform';
+import { getWaveformRuns, getWaveformValueRange } from '@/domain/sleep/waveform';
 import { EVENT_LABELS } from '@/utils/eventLabels';
 import { formatDuration } from '@/utils/sleepLabels';
 
 import { TimeAxis } from './Axes';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartInspector } from './ChartInspector';
-import { getTimePosition, getValuePosition, getValueRange } from './geometry';
+import { getTimePosition, getValuePosition } from './geometry';
 import { SeriesLine } from './SeriesLine';
 
 const HEIGHT = 72;
 const VERTICAL_PADDING = 8;
-// The smallest typical breath, in counts. Sensor noise alone must not be scaled up to look like breathing.
-const MIN_AMPLITUDE_SPAN = 1000;
 
 function formatAlarmOffset(offsetMs: number): string {
   if (offsetMs === 0) return 'Alarm';
@@ -30,10 +28,7 @@ function formatAlarmOffset(offsetMs: number): string {
 export function WaveformChart({ event, waveform }: { event: BreathEvent; waveform: EventWaveform }): ReactNode {
   const { colors } = useTheme();
   const runs = getWaveformRuns(waveform);
-  const valueRange = getValueRange(
-    waveform.runs.flatMap(({ samples }) => samples),
-    MIN_AMPLITUDE_SPAN,
-  );
+  const valueRange = getWaveformValueRange(waveform);
   const ticks = [waveform.startAt, event.raisedAt, waveform.endAt].map((at) => ({
     position: getTimePosition(at, waveform),
     label: formatAlarmOffset(at - event.raisedAt),

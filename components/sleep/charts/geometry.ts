@@ -1,15 +1,11 @@
 import type { SeriesPoint } from '@/domain/sleep/trend';
 import type { TimeRange } from '@/domain/sleep/types';
+import type { ValueRange } from '@/domain/sleep/valueRange';
 
-/** A labelled place on an axis. `position` runs from 0 at the left or top to 1 at the right or bottom. */
+/** A label on the time axis. `position` runs from 0 at the left to 1 at the right. */
 export interface AxisTick {
   position: number;
   label: string;
-}
-
-export interface ValueRange {
-  min: number;
-  max: number;
 }
 
 export function clampValue(value: number, min: number, max: number): number {
@@ -22,14 +18,6 @@ export function getTimePosition(at: number, { startAt, endAt }: TimeRange): numb
 
 export function getValuePosition(value: number, { min, max }: ValueRange): number {
   return (max - value) / (max - min);
-}
-
-/** The range of `values`, widened about its middle to `minSpan` so that noise is not magnified. */
-export function getValueRange(values: readonly number[], minSpan: number): ValueRange {
-  const min = values.reduce((lowest, value) => Math.min(lowest, value), values[0] ?? 0);
-  const max = values.reduce((highest, value) => Math.max(highest, value), min);
-  const margin = Math.max(0, minSpan - (max - min)) / 2;
-  return { min: Math.floor(min - margin), max: Math.ceil(max + margin) };
 }
 
 export function findNearestIndex(items: readonly { position: number }[], position: number): number {

@@ -46,13 +46,11 @@ export function BreathingCard({
         formatValue={(bpm) => `${bpm} breaths per minute`}
         minSpan={10}
         limits={[slowBpm, fastBpm]}
-        markers={events
-          .filter(isBreathingAlarm)
-          .map((event) => ({
-            at: event.raisedAt,
-            value: getExtremeBpm(event),
-            tone: EVENT_APPEARANCES[event.type].tone,
-          }))}
+        markers={events.filter(isBreathingAlarm).map((event) => ({
+          at: event.raisedAt,
+          value: getExtremeBpm(event),
+          tone: EVENT_APPEARANCES[event.type].tone,
+        }))}
       />
       <View style={styles.timeline}>
         {segments.length > 0 && <SessionTimeline segments={segments} />}
