@@ -1,0 +1,73 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { pickAudioFiles, readAudioFile } from './audioSupport';
+import { openApp, openTab } from './support';
+
+const files = [
+  readAudioFile('tone.mp3', 'Été #1 100%.mp3'),
+  readAudioFile('tone.m4a', 'Rain.m4a'),
+  readAudioFile('tone.wav', 'Rain.wav'),
+];
+const titles = ['Été #1 100%', 'Rain', 'Rain (2)'];
+
+async function expectQueue(page: Page, expectedTitles: string[]): Promise<void> {
+  const rows = page.getByRole('button', { name: /, \d+:\d\d$/ });
+  await expect(rows).toContainText(expectedTitles);
+}
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Audio');
+});
+
+test('MP3, M4A and WAV files import and play to their ends in order', async ({ page }) => {
+  await pickAudioFiles(page, files);
+  await expectQueue(page, titles);
+  await page.getByRole('button', { name: 'Play', exact: true }).click();
+  for (const title of titles) {
+    await expect(page.getByRole('button', { name: `${title}, Playing` })).toBeVisible();
+    await expect(page.getByRole('slider', { name: 'Position' })).toHaveAttribute('aria-valuetext', /^0:0[12] of/);
+  }
+  await expect(page.getByRole('button', { name: 'Play', exact: true })).toBeVisible();
+  await expect(page.getByText('File unavailable')).toHaveCount(0);
+});
+
+test('a file that is not audio is refused and not stored', async ({ page }) => {
+  await pickAudioFiles(page, [readAudioFile('README.md', 'Notes.mp3')]);
+  await expect(page.getByText('This can’t be played')).toBeVisible();
+  expect(await page.evaluate(() => lulltide.adapters.fileAccess.listStoredFileNames())).toEqual([]);
+});
+
+test('dragging a row reorders the queue, also after a reload', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 1100 });
+  await pickAudioFiles(page, files);
+  await expectQueue(page, titles);
+  const handles = page.getByTestId('drag-handle');
+  const target = (await handles.last().boundingBox())!;
+  await handles.first().hover();
+  await page.mouse.down();
+  await page.waitForTimeout(500);
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 20 });
+  await page.waitForTimeout(500);
+  await page.mouse.up();
+
+  const expectedTitles = [titles[1], titles[2], titles[0]];
+  await expectQueue(page, expectedTitles);
+  await page.reload();
+  await openTab(page, 'Audio');
+  await expectQueue(page, expectedTitles);
+});
+
+test('an audiobook resumes after a reload at the position chosen on the seek bar', async ({ page }) => {
+  await pickAudioFiles(page, [readAudioFile('silence.m4b')]);
+  const seekBar = page.getByRole('slider', { name: 'Position' });
+  await seekBar.click();
+  await expect(seekBar).toHaveAttribute('aria-valuetext', /^6:[12]\d of 12:4\d$/);
+  const chosenPosition = (await seekBar.getAttribute('aria-valuetext'))!;
+
+  await page.reload();
+  await openTab(page, 'Audio');
+  await page.getByRole('button', { name: 'Play', exact: true }).click();
+  await expect(seekBar).not.toHaveAttribute('aria-valuetext', chosenPosition);
+  await expect(seekBar).toHaveAttribute('aria-valuetext', /^6:/);
+});
