@@ -5,9 +5,8 @@ import type { FileAccess } from '@/adapters/fileAccess/types';
 import { createReport } from '@/domain/report/report';
 import type { ReportSource } from '@/domain/report/types';
 import { getDayRange } from '@/domain/sleep/days';
-import { isBreathingAlarm } from '@/domain/sleep/events';
 import { getSessionRange } from '@/domain/sleep/session';
-import type { EventWaveform, TimeRange } from '@/domain/sleep/types';
+import type { TimeRange } from '@/domain/sleep/types';
 import type { FeedingService } from '@/services/feeding/feedingService';
 import type { SettingsService } from '@/services/settings/settingsService';
 import type { SessionDetail, SessionReference, SleepService } from '@/services/sleep/types';
@@ -45,30 +44,25 @@ export function createReportService({
   fileAccess,
   deviceControl,
 }: ReportDependencies): ReportService {
-  async function readSource({ scope, range, records, hasEverySession }: ReportRequest): Promise<ReportSource> {
-    let isComplete = hasEverySession && records.every((record) => record.isComplete);
-    function markIncomplete(): null {
-      isComplete = false;
-      return null;
-    }
-
-    const feeds = (await feeding.getFeeds(range.startAt, range.endAt).catch(markIncomplete)) ?? [];
-    const waveformsByEventId = new Map<string, EventWaveform>();
-    // One read at a time, so that packets from the mat are handled in between.
-    for (const { id } of records.flatMap(({ events }) => events).filter(isBreathingAlarm)) {
-      const waveform = await sleep.readWaveform(id).catch(markIncomplete);
-      if (waveform) waveformsByEventId.set(id, waveform);
-    }
-    const { baby, settings: currentLimits } = settings.store.getState();
-    return { scope, range, records, feeds, waveformsByEventId, baby, currentLimits, isComplete, createdAt: Date.now() };
-  }
-
-  async function shareReport(request: ReportRequest): Promise<void> {
-    const html = renderReportHtml(createReport(await readSource(request)), {
-      tempUnit: settings.store.getState().settings.tempUnit,
-      uses24HourClock: deviceControl.getLocale().uses24HourClock,
+  async function shareReport({ scope, range, records, hasEverySession, fileNameSuffix }: ReportRequest): Promise<void> {
+    const feeds = await feeding.getFeeds(range.startAt, range.endAt).catch(() => null);
+    const { baby, settings: currentSettings } = settings.store.getState();
+    const report = createReport({
+      scope,
+      range,
+      records,
+      baby,
+      feeds: feeds ?? [],
+      currentLimits: currentSettings,
+      isComplete: hasEverySession && feeds !== null && records.every(({ isComplete }) => isComplete),
+      createdAt: Date.now(),
     });
-    await fileAccess.sharePdf({ fileName: `Lulltide-report-${request.fileNameSuffix}.pdf`, html });
+    const reportFormat = {
+      tempUnit: currentSettings.tempUnit,
+      uses24HourClock: deviceControl.getLocale().uses24HourClock,
+    };
+    const html = await renderReportHtml(report, reportFormat, sleep.readWaveform);
+    await fileAccess.sharePdf({ fileName: `Lulltide-report-${fileNameSuffix}.pdf`, html });
   }
 
   return {

@@ -29,7 +29,7 @@ export function renderDaysSection({ scope, days }: Report, { uses24HourClock }: 
       : 'Sleep away from the mat is not counted. The last day is not over, so the daily average leaves it out unless it is the only one recorded.';
   return renderSection('Sleep per day', [
     renderTable('days', ['Day', axis, 'Asleep', 'Watched', 'Usual rate', 'Alarms'], days.map(getDayCells)),
-    renderLegend(['asleep', 'awake', 'noSignal', null]),
+    renderLegend(scope === 'session' ? 'Outside this session' : 'Monitoring off'),
     renderNote(explanation),
   ]);
 }
@@ -75,11 +75,12 @@ export function renderLimitsSection({ limitsPeriods, currentLimits }: Report): M
   ]);
 }
 
-export function renderFeedsSection({ period, days }: Report, { uses24HourClock }: ReportFormat): Markup {
+export function renderFeedsSection({ scope, period, days }: Report, { uses24HourClock }: ReportFormat): Markup {
+  const title = scope === 'session' ? 'Feeds during this session' : 'Feeds';
   const explanation = renderNote(
     'Feeds are logged by the parent. A feed that is not listed may still have been given.',
   );
-  if (period.feeds.length === 0) return renderSection('Feeds', [markup`<p>No feed was logged.</p>`, explanation]);
+  if (period.feeds.length === 0) return renderSection(title, [markup`<p>No feed was logged.</p>`, explanation]);
 
   const rows = days.map(({ startAt, feeds }) => {
     const entries = feeds.map(({ at, note }, index) => [
@@ -89,7 +90,7 @@ export function renderFeedsSection({ period, days }: Report, { uses24HourClock }
     ]);
     return [formatShortDay(startAt), feeds.length || UNKNOWN_VALUE, feeds.length > 0 ? entries : 'None logged'];
   });
-  return renderSection('Feeds', [explanation, renderTable('feeds', ['Day', 'Feeds', 'Times and notes'], rows)], {
+  return renderSection(title, [explanation, renderTable('feeds', ['Day', 'Feeds', 'Times and notes'], rows)], {
     canSplit: days.length > 7,
   });
 }
