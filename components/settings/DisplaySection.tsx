@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { Settings } from '@/domain/settings/settings';
 import { useSettings } from '@/hooks/useSettings';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
@@ -9,11 +8,7 @@ import { useTimeFormat } from '@/hooks/useTimeFormat';
 
 import { ChoiceRow, type Choice } from './ChoiceRow';
 import { SettingsGroup } from './SettingsGroup';
-
-const UNIT_OPTIONS = [
-  { value: 'C', label: '°C', accessibilityLabel: 'Celsius' },
-  { value: 'F', label: '°F', accessibilityLabel: 'Fahrenheit' },
-] as const;
+import { TempUnitControl } from './TempUnitControl';
 
 export function DisplaySection(): ReactNode {
   const { appearance, tempUnit } = useSettings();
@@ -45,14 +40,7 @@ export function DisplaySection(): ReactNode {
       <ListRow
         icon="temperature-half"
         title="Temperature"
-        accessory={
-          <SegmentedControl
-            label="Temperature unit"
-            options={UNIT_OPTIONS}
-            value={tempUnit}
-            onChange={(value) => updateSettings({ tempUnit: value })}
-          />
-        }
+        accessory={<TempUnitControl value={tempUnit} onChange={(value) => updateSettings({ tempUnit: value })} />}
       />
     </SettingsGroup>
   );

@@ -106,11 +106,12 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
 
     async deleteAllData() {
       assertMonitoringStopped();
-      // Storage is cleared last: that leaves Settings for onboarding, where a failed step could not be retried.
-      await mat.forgetMat();
-      await fileAccess.deleteAllFiles();
-      await notifier.cancelAll();
       try {
+        // A connected mat would write its record back.
+        await mat.forgetMat();
+        await fileAccess.deleteAllFiles();
+        await notifier.cancelAll();
+        // Last, because empty storage opens onboarding, where a failed step could not be retried.
         await storage.clear();
       } finally {
         await reloadServices();
