@@ -32,18 +32,22 @@ function getUuidPrefix(id: string): string {
 /** Maps replaceable string ids to AlarmKit's single-use UUIDs. Calls for one id run in order. */
 export function createAlarmKit(nativeModule: IosAlarmModule): AlarmKit {
   const enqueue = createSerialQueue();
+  // Used if listing fails. Each postponement would otherwise leave behind an alarm that then fires.
+  const knownUuids = new Set<string>();
 
   async function findUuids(id: string): Promise<string[]> {
     const uuids = await tryCallAsync('listing AlarmKit alarms', async () =>
       nativeModule.getAuthorization() === 'granted' ? nativeModule.getAlarmUuids() : [],
     );
     const prefix = getUuidPrefix(id);
-    return (uuids ?? []).filter((uuid) => uuid.startsWith(prefix));
+    return (uuids ?? [...knownUuids]).filter((uuid) => uuid.startsWith(prefix));
   }
 
   async function cancelAlarms(id: string, retainedUuid?: string): Promise<void> {
     for (const uuid of await findUuids(id)) {
-      if (uuid !== retainedUuid) await tryCallAsync(`cancelling alarm "${id}"`, () => nativeModule.cancelAlarm(uuid));
+      if (uuid === retainedUuid) continue;
+      knownUuids.delete(uuid);
+      await tryCallAsync(`cancelling alarm "${id}"`, () => nativeModule.cancelAlarm(uuid));
     }
   }
 
@@ -59,6 +63,7 @@ export function createAlarmKit(nativeModule: IosAlarmModule): AlarmKit {
             title,
             getSoundFileName(sound),
           );
+          knownUuids.add(uuid);
           return true;
         });
         // The old alarm is cancelled last, so the OS holds one at every moment. After a failure it would fire too early.

@@ -140,6 +140,14 @@ describe('a scheduled alarm', () => {
     expect([...getAlarms(), ...notifier.pending]).toMatchObject([{ id: WATCHDOG.id, at: NOW + 40_000 }]);
   });
 
+  it('is replaced even if AlarmKit cannot list its alarms', async () => {
+    const { output, nativeModule, getAlarms } = setupIos();
+    nativeModule.getAlarmUuids = throwNativeError;
+    void output.scheduleAlarm(WATCHDOG);
+    await waitForAlarmKit(output.scheduleAlarm({ ...WATCHDOG, at: NOW + 40_000 }));
+    expect(getAlarms()).toMatchObject([{ at: NOW + 40_000 }]);
+  });
+
   it('is cancelled during a pending schedule', async () => {
     const { output, getAlarms } = setupIos();
     void output.scheduleAlarm(WATCHDOG);
