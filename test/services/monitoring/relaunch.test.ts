@@ -1,0 +1,115 @@
+import { DEFAULT_START_AT } from '@/scripts/simulation/simulatedPhone';
+
+import {
+  advanceSeconds,
+  getSoundingTitle,
+  getState,
+  phone,
+  readSessions,
+  readTimeline,
+  startMonitoring,
+} from './monitoringHarness';
+
+async function killFor(secondCount: number): Promise<void> {
+  await phone.kill();
+  await advanceSeconds(secondCount);
+  await phone.launch();
+}
+
+describe('within 10 min of the last save', () => {
+  it('continues the session, with the gap as no signal', async () => {
+    await startMonitoring();
+    await advanceSeconds(30);
+    await killFor(9 * 60);
+    await advanceSeconds(5);
+    expect(await readTimeline()).toEqual([
+      ['asleep', 0],
+      ['appStopped', 60],
+      ['asleep', expect.closeTo(610.5, -0.1)],
+    ]);
+  });
+
+  it('raises alarms again', async () => {
+    await startMonitoring();
+    phone.mat.setBreathingRate(0);
+    await killFor(60);
+    await advanceSeconds(22);
+    expect(getSoundingTitle()).toBe('No breathing');
+  });
+
+  it('raises the disconnect alarm if the mat is gone', async () => {
+    await startMonitoring();
+    phone.mat.setPower(false);
+    await killFor(60);
+    await advanceSeconds(5.25);
+    expect(getSoundingTitle()).toBe('Mat disconnected');
+  });
+
+  it('silences the watchdog that fired and arms it again', async () => {
+    await startMonitoring();
+    await killFor(120);
+    expect(phone.alarmOutput.firedAlarms).toEqual([]);
+    expect(phone.alarmOutput.pendingAlarms[0].at).toBe(Date.now() + 30_000);
+  });
+
+  it('resumes monitoring that had no session', async () => {
+    await startMonitoring();
+    phone.mat.setPresence(false);
+    await advanceSeconds(30 * 60);
+    await killFor(60);
+    await advanceSeconds(2);
+    expect(getState()).toMatchObject({ isMonitoring: true, status: 'offMat' });
+  });
+
+  it('resumes after the wall clock had been changed', async () => {
+    await startMonitoring();
+    phone.time.shiftWallClock(3_600_000);
+    await advanceSeconds(60);
+    await killFor(60);
+    await advanceSeconds(2);
+    expect(await readSessions()).toMatchObject([{ session: { state: 'active' } }]);
+  });
+});
+
+describe('later than that', () => {
+  const LAST_SAVE_AT = DEFAULT_START_AT + 60_000;
+
+  beforeEach(async () => {
+    await startMonitoring();
+    await advanceSeconds(30);
+  });
+
+  it('interrupts the session at the last saved minute', async () => {
+    await killFor(11 * 60);
+    expect(await readSessions()).toMatchObject([{ session: { state: 'interrupted', endAt: LAST_SAVE_AT } }]);
+  });
+
+  it('says when monitoring stopped', async () => {
+    await killFor(11 * 60);
+    expect(getState()).toMatchObject({ isMonitoring: false, interruptedAt: LAST_SAVE_AT });
+  });
+
+  it('says so on every launch until it is dismissed', async () => {
+    await killFor(11 * 60);
+    await killFor(1);
+    expect(getState().interruptedAt).toBe(LAST_SAVE_AT);
+    phone.services.monitoring.dismissInterruption();
+    await killFor(1);
+    expect(getState().interruptedAt).toBeNull();
+  });
+
+  it('silences the watchdog only once the app is in the foreground', async () => {
+    phone.deviceControl.setForeground(false);
+    await killFor(11 * 60);
+    expect(phone.alarmOutput.firedAlarms).not.toEqual([]);
+    phone.deviceControl.setForeground(true);
+    expect(phone.alarmOutput.firedAlarms).toEqual([]);
+  });
+});
+
+it('does not resume after Stop', async () => {
+  await startMonitoring();
+  phone.services.monitoring.stop();
+  await killFor(1);
+  expect(getState()).toMatchObject({ isMonitoring: false, interruptedAt: null });
+});
