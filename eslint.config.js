@@ -16,6 +16,11 @@ const REAL_ADAPTERS = {
   message: 'Adapters are passed to createApp. Import only their types.',
 };
 const REPOSITORIES = { regex: 'Repository$', message: 'The UI reaches stored data through a service.' };
+const NATIVE_MODALS = {
+  regex: '^react-native$',
+  importNames: ['Modal', 'Alert'],
+  message: 'A native modal would cover the alarm overlay. Use Sheet or Dialog.',
+};
 const UI_LAYERS = {
   regex: '^(react$|react-native|expo|@expo|@/(app|components|contexts|hooks)/)',
   message: 'domain/ and services/ run without React, React Native and Expo.',
@@ -96,7 +101,7 @@ module.exports = defineConfig([
   createBoundary(['services', 'utils'], [DEVICE_LIBRARIES, UI_LAYERS, REAL_ADAPTERS]),
   createBoundary(
     ['app', 'components', 'contexts', 'hooks'],
-    [DEVICE_LIBRARIES, REAL_ADAPTERS, REPOSITORIES],
+    [DEVICE_LIBRARIES, REAL_ADAPTERS, REPOSITORIES, NATIVE_MODALS],
     [INLINE_COLOR],
   ),
 ]);

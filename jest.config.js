@@ -39,7 +39,11 @@ module.exports = {
       moduleNameMapper,
       testMatch: ['<rootDir>/test/**/*.test.ts', '!**/test/adapters/**'],
     },
-    createPhoneProject('ios', ['<rootDir>/test/**/*.test.tsx', '<rootDir>/test/adapters/**/*.test.ts']),
-    createPhoneProject('android', ['<rootDir>/test/acceptance/**/*.test.tsx']),
+    createPhoneProject('ios', [
+      '<rootDir>/test/**/*.test.tsx',
+      '!**/*.android.test.tsx',
+      '<rootDir>/test/adapters/**/*.test.ts',
+    ]),
+    createPhoneProject('android', ['<rootDir>/test/acceptance/**/*.test.tsx', '<rootDir>/test/**/*.android.test.tsx']),
   ],
 };

@@ -14,7 +14,7 @@ export const TYPOGRAPHY = {
   largeTitle: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
   alarmTitle: { fontSize: 36, lineHeight: 42, fontWeight: '700' },
   alarmReading: { fontSize: 72, lineHeight: 80, fontWeight: '300' },
-  liveReading: { fontSize: 104, lineHeight: 112, fontWeight: '200' },
+  liveReading: { fontSize: 104, lineHeight: 112, fontWeight: '300' },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

@@ -64,3 +64,9 @@ export async function startMonitoring(): Promise<void> {
   await press('Start Monitoring');
   await advanceSeconds(40);
 }
+
+export async function renderMonitoringApp(options?: Options) {
+  const app = await renderApp(options);
+  await startMonitoring();
+  return app;
+}
