@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -12,6 +12,7 @@ import { clampValue, findNearestIndex } from './geometry';
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 // A screen reader crosses a longer series in this many steps.
 const MAX_STEP_COUNT = 40;
+const TOOLTIP_TIMEOUT_MS = 4000;
 
 interface ChartInspectorProps<Entry> {
   /** The name that screen readers speak. */
@@ -36,8 +37,15 @@ export function ChartInspector<Entry extends { position: number }>({
 }: ChartInspectorProps<Entry>): ReactNode {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const [inspectedIndex, setInspectedIndex] = useState<number | null>(null);
-  const currentIndex = Math.min(selectedIndex ?? inspectedIndex ?? 0, entries.length - 1);
+  // A new object for each selection, so that selecting the same entry again restarts the timeout.
+  const [inspection, setInspection] = useState({ index: 0, hasTooltip: false });
+  const currentIndex = Math.min(selectedIndex ?? inspection.index, entries.length - 1);
+
+  useEffect(() => {
+    if (!inspection.hasTooltip) return;
+    const timer = setTimeout(() => setInspection({ ...inspection, hasTooltip: false }), TOOLTIP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [inspection]);
 
   if (entries.length === 0) {
     return (
@@ -49,10 +57,10 @@ export function ChartInspector<Entry extends { position: number }>({
 
   const entry = entries[currentIndex];
   const { title, value } = describeEntry(entry);
-  const isTooltipVisible = inspectedIndex === currentIndex;
+  const isTooltipVisible = inspection.hasTooltip && inspection.index === currentIndex;
 
   function selectEntry(index: number): void {
-    setInspectedIndex(index);
+    setInspection({ index, hasTooltip: true });
     onSelect?.(entries[index]);
   }
 
@@ -63,11 +71,7 @@ export function ChartInspector<Entry extends { position: number }>({
 
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
-    .onStart(({ x }) => {
-      const index = findNearestIndex(entries, x / width);
-      if (index === inspectedIndex && isTooltipVisible) setInspectedIndex(null);
-      else selectEntry(index);
-    });
+    .onStart(({ x }) => selectEntry(findNearestIndex(entries, x / width)));
 
   return (
     <GestureDetector gesture={tapGesture} touchAction="pan-y">
@@ -87,10 +91,12 @@ export function ChartInspector<Entry extends { position: number }>({
             <View style={styles.tooltipRow}>
               <View style={{ flexGrow: entry.position }} />
               <View style={styles.tooltip}>
-                <AppText variant="caption" color="textSecondary">
+                <AppText variant="caption" color="onTint">
                   {title}
                 </AppText>
-                <AppText variant="bodyStrong">{value}</AppText>
+                <AppText variant="bodyStrong" color="onTint">
+                  {value}
+                </AppText>
               </View>
               <View style={{ flexGrow: 1 - entry.position }} />
             </View>
@@ -107,7 +113,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     top: -SPACING.xs,
     bottom: 0,
     width: 1,
-    backgroundColor: colors.textSecondary,
+    backgroundColor: colors.textStrong,
     pointerEvents: 'none',
   },
   tooltipRow: { position: 'absolute', bottom: '100%', left: 0, right: 0, flexDirection: 'row', pointerEvents: 'none' },
@@ -116,9 +122,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: colors.textStrong,
     boxShadow: RAISED_SHADOW,
   },
 }));

@@ -12,7 +12,7 @@ import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { ValueAxis } from './Axes';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartInspector } from './ChartInspector';
-import { getTimePosition, getValuePosition } from './geometry';
+import { clampValue, getTimePosition, getValuePosition } from './geometry';
 import { SeriesLine } from './SeriesLine';
 import { ValueGrid } from './ValueGrid';
 
@@ -54,11 +54,8 @@ export function TrendChart({
     return VERTICAL_PADDING + getValuePosition(value, valueRange) * (height - 2 * VERTICAL_PADDING);
   }
 
-  const ticks = (limits ?? [valueRange.min, valueRange.max]).map((value) => ({
-    y: getY(value),
-    label: String(value),
-    isLimit: limits !== undefined,
-  }));
+  const tickValues = limits ? [...limits, ...(valueRange.min === 0 ? [0] : [])] : [valueRange.min, valueRange.max];
+  const ticks = tickValues.map((value) => ({ y: getY(value), label: String(value), isLimit: limits?.includes(value) }));
 
   function drawTrend(width: number): ReactNode {
     const getX = (at: number): number => getTimePosition(at, range) * width;
@@ -69,7 +66,7 @@ export function TrendChart({
         {markers.map((marker, index) => (
           <Circle
             key={index}
-            cx={getX(marker.at)}
+            cx={clampValue(getX(marker.at), MARKER_RADIUS, width - MARKER_RADIUS)}
             cy={getY(marker.value)}
             r={MARKER_RADIUS}
             color={colors.tones[marker.tone].text}

@@ -12,8 +12,9 @@ import { SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useSleepDays } from '@/hooks/useSleepDays';
-import { formatDay } from '@/utils/format';
 import { formatDayTotal } from '@/utils/sleepLabels';
+
+import { CalendarDay } from './CalendarDay';
 
 const MONDAY = 1;
 
@@ -26,16 +27,9 @@ function createCalendarTheme(colors: Palette): CalendarProps['theme'] {
     calendarBackground: colors.card,
     monthTextColor: colors.textStrong,
     textSectionTitleColor: colors.textSecondary,
-    dayTextColor: colors.textStrong,
-    textDisabledColor: colors.track,
-    todayTextColor: colors.tint,
-    selectedDayBackgroundColor: colors.tones.sleep.chart,
-    selectedDayTextColor: colors.onTint,
-    dotColor: colors.tones.sleep.chart,
-    selectedDotColor: colors.onTint,
+    weekVerticalMargin: 0,
     textMonthFontSize: TYPOGRAPHY.headline.fontSize,
     textMonthFontWeight: TYPOGRAPHY.headline.fontWeight,
-    textDayFontWeight: TYPOGRAPHY.body.fontWeight,
   };
 }
 
@@ -57,7 +51,7 @@ export function CalendarSheet({ selectedDayAt, now, onSelectDay, onClose }: Cale
       {
         marked: day.sessions.length > 0,
         selected: day.startAt === selectedDayAt,
-        accessibilityLabel: `${formatDay(day.startAt)}: ${formatDayTotal(day)}`,
+        accessibilityLabel: formatDayTotal(day),
       },
     ]),
   );
@@ -82,7 +76,7 @@ export function CalendarSheet({ selectedDayAt, now, onSelectDay, onClose }: Cale
           maxDate={formatDateKey(now)}
           firstDay={MONDAY}
           hideExtraDays
-          disableAllTouchEventsForDisabledDays
+          dayComponent={CalendarDay}
           disableArrowRight={monthEndAt > now}
           markedDates={markedDates}
           theme={createCalendarTheme(colors)}
@@ -101,4 +95,4 @@ export function CalendarSheet({ selectedDayAt, now, onSelectDay, onClose }: Cale
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: SPACING.sm } });
+const styles = StyleSheet.create({ card: { paddingHorizontal: 0, paddingVertical: SPACING.sm } });

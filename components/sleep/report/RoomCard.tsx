@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CardHeader } from '@/components/sleep/CardHeader';
 import { TimeAxis, VALUE_AXIS_WIDTH } from '@/components/sleep/charts/Axes';
 import { getTimeTicks } from '@/components/sleep/charts/geometry';
 import { TrendChart } from '@/components/sleep/charts/TrendChart';
 import { Card } from '@/components/ui/Card';
+import { SPACING } from '@/constants/layout';
 import { convertFromCelsius } from '@/domain/settings/temperature';
 import { getGaps } from '@/domain/sleep/gaps';
 import { getSessionRange } from '@/domain/sleep/session';
@@ -41,7 +42,7 @@ export function RoomCard({ record: { session, segments, trendPoints } }: { recor
       [Math.min(...values), Math.max(...values)].map((value) => value.toFixed(fractionDigitCount)),
     );
     return (
-      <>
+      <View style={styles.trend}>
         <CardHeader
           title={label}
           detail={values.length === 0 ? 'No readings' : `${[...extremes].join(' – ')} ${unit}`}
@@ -56,12 +57,12 @@ export function RoomCard({ record: { session, segments, trendPoints } }: { recor
             formatValue={(value) => `${value.toFixed(fractionDigitCount)} ${unit}`}
           />
         )}
-      </>
+      </View>
     );
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       {renderTrend({
         label: 'Room temperature',
         tone: 'feeding',
@@ -79,10 +80,16 @@ export function RoomCard({ record: { session, segments, trendPoints } }: { recor
         runs: getTrendRuns(trendPoints, 'soundDb', signalGaps),
       })}
       {trendPoints.length > 0 && (
-        <View style={{ marginLeft: VALUE_AXIS_WIDTH }}>
+        <View style={styles.timeAxis}>
           <TimeAxis ticks={getTimeTicks(range, formatTime)} />
         </View>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xl },
+  trend: { gap: SPACING.sm },
+  timeAxis: { marginLeft: VALUE_AXIS_WIDTH, marginTop: -SPACING.lg },
+});

@@ -13,7 +13,7 @@ export function ScoreCard({ session }: { session: SleepSession }): ReactNode {
   return (
     <Card style={{ gap: SPACING.sm }}>
       <CardHeader title="How the score adds up" />
-      <FigureRow label="Undisturbed sleep" value={String(MAX_QUALITY_SCORE)} />
+      <FigureRow label="Starting score" value={String(MAX_QUALITY_SCORE)} />
       {getScoreDeductions(session).map((deduction) => (
         <FigureRow key={deduction.reason} label={formatScoreDeduction(deduction)} value={`−${deduction.points}`} />
       ))}
