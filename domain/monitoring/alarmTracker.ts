@@ -71,7 +71,8 @@ export function createAlarmTracker({ createId, onEvent }: AlarmTrackerOptions): 
 
   function soundAlarm(condition: Condition, alarm: Alarm, now: number): void {
     const shownAlarm = getSoundingAlarm(alarms);
-    if (shownAlarm !== null && ALARM_RULES[alarm.type].priority < ALARM_RULES[shownAlarm.type].priority) {
+    // A tap meant for the alarm that was shown must not silence one that nobody has seen.
+    if (shownAlarm !== null && ALARM_RULES[alarm.type].priority <= ALARM_RULES[shownAlarm.type].priority) {
       guardEndAt = now + ACKNOWLEDGE_GUARD_MS;
     }
     storeAlarm(condition, { ...alarm, isSounding: true, realarmAt: null });

@@ -46,6 +46,17 @@ it('is ignored for 1 s after a higher alarm replaces the one shown', async () =>
   expect(getSoundingTitle()).toBeNull();
 });
 
+it('is ignored for 1 s after a new apnea replaces one that had cleared', async () => {
+  await startMonitoring({ apneaSeconds: 10 });
+  await raiseApnea();
+  phone.mat.setBreathingRate(40);
+  await advanceSeconds(20);
+  phone.mat.setBreathingRate(0);
+  while (findAlarm('apnea')?.clearedAt !== null) await advanceSeconds(0.2);
+  acknowledge();
+  expect(getSoundingTitle()).toBe('No breathing');
+});
+
 it('keeps a continuing condition in the state with a countdown', async () => {
   await acknowledgeApnea();
   expect(findAlarm('apnea')).toMatchObject({ isSounding: false, realarmAt: Date.now() + 60_000 });
