@@ -1,12 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { FormSheet } from '@/components/forms/FormSheet';
 import { TextField } from '@/components/forms/TextField';
 import { emergencyNumberFormSchema, getRegionalEmergencyNumber } from '@/domain/settings/emergencyNumber';
 import { useSettings } from '@/hooks/useSettings';
-import { useUpdateSettings } from '@/hooks/useUpdateSettings';
+import { useSettingsForm } from '@/hooks/useSettingsForm';
 
 interface EmergencyNumberSheetProps {
   regionCode: string | null;
@@ -15,28 +13,21 @@ interface EmergencyNumberSheetProps {
 
 export function EmergencyNumberSheet({ regionCode, onClose }: EmergencyNumberSheetProps): ReactNode {
   const { emergencyNumber } = useSettings();
-  const updateSettings = useUpdateSettings();
   const regionalNumber = getRegionalEmergencyNumber(regionCode);
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(emergencyNumberFormSchema),
-    defaultValues: { emergencyNumber: emergencyNumber ?? '' },
-  });
-
-  const saveNumber = handleSubmit((changes) => {
-    updateSettings(changes);
-    onClose();
-  });
+  const { form, sheetProps } = useSettingsForm(
+    emergencyNumberFormSchema,
+    { emergencyNumber: emergencyNumber ?? '' },
+    onClose,
+  );
 
   return (
     <FormSheet
       title="Emergency number"
       subtitle="The No breathing alarm has a button that opens the dialler with this number. Lulltide never calls by itself."
-      isDirty={formState.isDirty}
-      onSave={() => void saveNumber()}
-      onClose={onClose}
+      {...sheetProps}
     >
       <TextField
-        control={control}
+        control={form.control}
         name="emergencyNumber"
         label="Number to call"
         placeholder={regionalNumber}
