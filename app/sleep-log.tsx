@@ -43,7 +43,7 @@ export function SleepLogScreen(): ReactNode {
         icon="moon"
         tone="sleep"
         title="No sleep recorded yet."
-        hint={`Sleep you monitor appears here. These are the last ${days.length} days; earlier ones are in the calendar.`}
+        hint={`Nothing in the last ${days.length} days. Start monitoring, or choose an earlier day in the calendar.`}
         action={{ label: 'Go to Monitor', onPress: () => navigation.navigate('Tabs', { screen: 'Monitor' }) }}
       />
     );

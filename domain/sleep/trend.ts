@@ -37,7 +37,10 @@ export function averageReadings(readings: readonly TrendPoint[]): TrendPoint {
   };
 }
 
-/** Splits a metric into runs that can be drawn as lines: none crosses one of `gaps`, an unknown value or a missing minute. */
+/**
+ * Splits a metric into runs that can be drawn as lines: none crosses a gap, an unknown value or a missing minute.
+ * `points` and `gaps` are oldest first.
+ */
 export function getTrendRuns(
   points: readonly TrendPoint[],
   metric: TrendMetric,
@@ -45,13 +48,18 @@ export function getTrendRuns(
 ): SeriesPoint[][] {
   const runs: SeriesPoint[][] = [];
   let previousAt = -Infinity;
+  let gapIndex = 0;
   for (const { at, [metric]: value } of points) {
-    if (value === null || gaps.some((gap) => gap.startAt < at && at < gap.endAt)) {
+    while (gapIndex < gaps.length && gaps[gapIndex].endAt <= at) {
+      gapIndex += 1;
+      previousAt = -Infinity;
+    }
+    const isInGap = gapIndex < gaps.length && gaps[gapIndex].startAt < at;
+    if (value === null || isInGap) {
       previousAt = -Infinity;
       continue;
     }
-    const isAfterGap = gaps.some((gap) => gap.startAt < at && gap.endAt > previousAt);
-    if (isAfterGap || at - previousAt >= MAX_POINT_INTERVAL_MS) runs.push([]);
+    if (at - previousAt >= MAX_POINT_INTERVAL_MS) runs.push([]);
     runs[runs.length - 1].push({ at, value });
     previousAt = at;
   }

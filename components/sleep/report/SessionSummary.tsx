@@ -30,7 +30,7 @@ export function SessionSummary({ session }: { session: SleepSession }): ReactNod
             {formatMinutes(session.asleepMinutes)}
           </AppText>
           <AppText variant="footnote" color="textBody">
-            {`${formatSessionTimes(session, uses24HourClock)} · watched\u00a0${getWatchedPercent([session])}%`}
+            {`${formatSessionTimes(session, uses24HourClock)}\nWatched ${getWatchedPercent([session])}%`}
           </AppText>
         </View>
         <ScoreRing score={session.qualityScore} />
