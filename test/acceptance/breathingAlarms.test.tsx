@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { advanceSeconds, press, renderApp, renderMonitoringApp } from '@/test/support/renderApp';
 import { queryAlarmTitle, readSavedSession } from '@/test/support/monitoringQueries';
@@ -53,7 +53,7 @@ test('a pause raises apnea while the link flaps', async () => {
   simulatedMat.setBreathingRate(0);
   for (let flapCount = 0; flapCount < 5; flapCount += 1) {
     await advanceSeconds(8);
-    simulatedMat.dropLink();
+    await act(async () => simulatedMat.dropLink());
   }
   expect(queryAlarmTitle()).toBe('No breathing');
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { queryAlarmTitle, readSavedSession } from '@/test/support/monitoringQueries';
 import { advanceSeconds, renderMonitoringApp } from '@/test/support/renderApp';
@@ -24,10 +24,10 @@ test('check 5: motion 120 for 25 s raises the wake alert and saves an awake segm
 
 test('check 6: a mat that is powered off alarms within 6 s, and is Normal again once powered on', async () => {
   const { simulatedMat } = await renderMonitoringApp();
-  simulatedMat.setPower(false);
+  await act(async () => simulatedMat.setPower(false));
   await advanceSeconds(6);
   expect(queryAlarmTitle()).toBe('Mat disconnected');
-  simulatedMat.setPower(true);
+  await act(async () => simulatedMat.setPower(true));
   await advanceSeconds(15);
   expect(queryAlarmTitle()).toBeNull();
   expect(screen.getByLabelText('Status: Normal')).toBeOnTheScreen();

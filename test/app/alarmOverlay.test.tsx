@@ -53,7 +53,7 @@ test('the overlay stays and says so when breathing returns', async () => {
 
 test('the disconnect overlay names the cause', async () => {
   const { simulatedMat } = await renderMonitoringApp();
-  simulatedMat.setBluetoothState('off');
+  await act(async () => simulatedMat.setBluetoothState('off'));
   await advanceSeconds(6);
   expect(screen.getByText(/^Bluetooth is off\./)).toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ test('the disconnect overlay names the cause', async () => {
 test('a lower alarm that is also sounding is named', async () => {
   const app = await renderMonitoringApp();
   await raiseApnea(app);
-  app.simulatedMat.setPower(false);
+  await act(async () => app.simulatedMat.setPower(false));
   await advanceSeconds(6);
   expect(screen.getByText(/^Also: .*Mat disconnected/)).toBeOnTheScreen();
 });
@@ -95,7 +95,7 @@ test("tapping an alarm's notification opens the overlay", async () => {
   const app = await renderMonitoringApp();
   act(() => app.deviceControl.setForeground(false));
   await raiseApnea(app);
-  act(() => {
+  await act(async () => {
     app.notifier.tap(app.notifier.delivered.find(({ kind }) => kind === 'alarm').id);
     app.deviceControl.setForeground(true);
   });

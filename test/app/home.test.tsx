@@ -55,7 +55,7 @@ describe('with an unplugged phone at 34%', () => {
 
   test('Start anyway is disabled once the mat is lost', async () => {
     const { simulatedMat } = await openPreflightSheet();
-    simulatedMat.setPower(false);
+    await act(async () => simulatedMat.setPower(false));
     await advanceSeconds(4);
     expect(screen.getByRole('button', { name: 'Start anyway' })).toBeDisabled();
   });
