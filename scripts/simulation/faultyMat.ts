@@ -45,29 +45,31 @@ export function createFaultyMat(time: VirtualTime, { seed = 1, keepsConnectPendi
   let heldDeliveries: (() => void)[] = [];
   let nextBurstMs = 0;
 
-  function transmit(deliver: () => void): void {
+  function deliverSamples(samples: readonly number[]): void {
+    breathPackets.emit(samples);
+    deliveries.emit(null);
+  }
+
+  function deliverStatus(status: MatStatus): void {
+    statusPackets.emit(status);
+    deliveries.emit(status);
+  }
+
+  function transmit<Packet>(deliver: (packet: Packet) => void, packet: Packet): void {
     if (channel.isBlocked) return;
-    if (channel.burstIntervalMs === 0 && heldDeliveries.length === 0) return deliver();
-    heldDeliveries.push(deliver);
+    if (channel.burstIntervalMs === 0 && heldDeliveries.length === 0) return deliver(packet);
+    heldDeliveries.push(() => deliver(packet));
     if (time.getElapsedMs() < nextBurstMs) return;
     nextBurstMs = time.getElapsedMs() + channel.burstIntervalMs;
     heldDeliveries.splice(0).forEach((deliverHeld) => deliverHeld());
   }
 
   receiver.onBreathSamples((samples) => {
-    if (channel.lossRate > 0 && getRandom() < channel.lossRate) return;
-    transmit(() => {
-      breathPackets.emit(samples);
-      deliveries.emit(null);
-    });
+    if (channel.lossRate === 0 || getRandom() >= channel.lossRate) transmit(deliverSamples, samples);
   });
-  receiver.onStatus((trueStatus) => {
-    const status = channel.isPresenceMissed ? { ...trueStatus, isPresent: false } : trueStatus;
-    transmit(() => {
-      statusPackets.emit(status);
-      deliveries.emit(status);
-    });
-  });
+  receiver.onStatus((status) =>
+    transmit(deliverStatus, channel.isPresenceMissed ? { ...status, isPresent: false } : status),
+  );
 
   const sensors = createSimulatedSensors(seed);
   const streams = createSimulatedStreams(sensors, receiver, 5);

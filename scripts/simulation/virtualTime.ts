@@ -18,56 +18,87 @@ export interface VirtualTime {
   uninstall(): void;
 }
 
+interface Timer {
+  callback(): void;
+  dueMs: number;
+  /** Null for a timeout. */
+  intervalMs: number | null;
+  isOfApp: boolean;
+}
+
+/** The library fakes `Date` and restores the globals. It cannot stop only some timers, so those are scheduled here. */
 export function installVirtualTime(startAt: number): VirtualTime {
   const clock = install({
     now: startAt,
     toFake: ['Date', 'performance', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
   });
-  let wallClockOffsetMs = 0;
-  let currentProcessNumber = 0;
+  let timers: Timer[] = [];
+  let elapsedMs = 0;
   let isOutsideApp = false;
 
-  function startTimer(callback: () => void, delayMs: number, isRepeating: boolean): unknown {
-    if (isOutsideApp) return isRepeating ? clock.setInterval(callback, delayMs) : clock.setTimeout(callback, delayMs);
-    const processNumber = currentProcessNumber;
-    // A timeout is an interval too, so that one that is due while the timers are stopped fires later.
-    const timer = clock.setInterval(
-      () => {
-        const isDiscarded = processNumber !== currentProcessNumber;
-        if (!isDiscarded && !time.areAppTimersRunning) return;
-        if (isDiscarded || !isRepeating) clock.clearInterval(timer);
-        if (!isDiscarded) callback();
-      },
-      Math.max(1, delayMs),
-    );
+  function startTimer(callback: () => void, delayMs: number, intervalMs: number | null): Timer {
+    const timer = { callback, intervalMs, dueMs: elapsedMs + delayMs, isOfApp: !isOutsideApp };
+    timers.push(timer);
     return timer;
   }
 
+  function clearTimer(timer: Timer): void {
+    const index = timers.indexOf(timer);
+    if (index >= 0) timers.splice(index, 1);
+  }
+
+  function findNextTimer(): Timer | null {
+    let nextTimer: Timer | null = null;
+    for (let index = 0; index < timers.length; index += 1) {
+      const timer = timers[index];
+      if (timer.isOfApp && !time.areAppTimersRunning) continue;
+      if (nextTimer === null || timer.dueMs < nextTimer.dueMs) nextTimer = timer;
+    }
+    return nextTimer;
+  }
+
+  function moveClocksTo(targetMs: number): void {
+    if (targetMs <= elapsedMs) return;
+    clock.now += targetMs - elapsedMs;
+    elapsedMs = targetMs;
+  }
+
+  /** A timer that became due while it was stopped fires once, at the start. */
+  function runTimersUntil(endMs: number): void {
+    for (let timer = findNextTimer(); timer !== null && timer.dueMs <= endMs; timer = findNextTimer()) {
+      moveClocksTo(timer.dueMs);
+      if (timer.intervalMs === null) clearTimer(timer);
+      else timer.dueMs = elapsedMs + timer.intervalMs;
+      timer.callback();
+    }
+    moveClocksTo(endMs);
+  }
+
   Object.assign(globalThis, {
-    setTimeout: (callback: () => void, delayMs = 0) => startTimer(callback, delayMs, false),
-    setInterval: (callback: () => void, delayMs = 0) => startTimer(callback, delayMs, true),
+    performance: { now: () => elapsedMs },
+    setTimeout: (callback: () => void, delayMs = 0) => startTimer(callback, delayMs, null),
+    setInterval: (callback: () => void, delayMs: number) => startTimer(callback, delayMs, delayMs),
+    clearTimeout: clearTimer,
+    clearInterval: clearTimer,
   });
 
   const time: VirtualTime = {
     areAppTimersRunning: true,
-    getElapsedMs: () => clock.now - startAt - wallClockOffsetMs,
+    getElapsedMs: () => elapsedMs,
+    shiftWallClock: (offsetMs) => clock.setSystemTime(clock.now + offsetMs),
     uninstall: () => void clock.uninstall(),
 
     async advance(durationMs) {
+      const endMs = elapsedMs + durationMs;
       await waitForMicrotasks();
-      for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= SECOND_MS) {
-        clock.tick(Math.min(remainingMs, SECOND_MS));
+      while (elapsedMs < endMs) {
+        runTimersUntil(Math.min(endMs, elapsedMs + SECOND_MS));
         await waitForMicrotasks();
       }
     },
 
-    shiftWallClock(offsetMs) {
-      wallClockOffsetMs += offsetMs;
-      clock.setSystemTime(clock.now + offsetMs);
-    },
-
     discardAppTimers() {
-      currentProcessNumber += 1;
+      timers = timers.filter(({ isOfApp }) => !isOfApp);
     },
 
     runOutsideApp(action) {

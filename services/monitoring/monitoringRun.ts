@@ -20,8 +20,8 @@ import { checkpointCollection } from './monitoringRepository';
 import { runRecorderCommand } from './recorderCommands';
 import type { MonitoringState } from './types';
 
-/** Bounds how late an alarm can be while no packets arrive. */
-const EVALUATION_INTERVAL_MS = 200;
+/** Bounds how late an alarm can be between packets. It exceeds a packet interval of 200 ms, so those suffice. */
+const MAX_IDLE_MS = 220;
 const BATTERY_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 export interface RunDependencies {
@@ -61,6 +61,8 @@ export function startMonitoringRun(dependencies: RunDependencies, options: RunOp
   const { state, pendingCommands } = monitor;
   let appliedState = { ...state };
   let isStopped = false;
+  let idleTimer = setTimeout(evaluateIfIdle, MAX_IDLE_MS);
+  let lastEvaluationAt = startAt;
   let nextTickAt = startAt;
   let nextBatteryPollAt = startAt;
   let nextCheckpointAt = startAt;
@@ -111,6 +113,7 @@ export function startMonitoringRun(dependencies: RunDependencies, options: RunOp
 
   /** The order matters: the sound comes first, so that neither storage nor rendering can delay it. */
   function applyDecisions(now: number): void {
+    lastEvaluationAt = now;
     const isTickDue = now >= nextTickAt;
     const isPublishDue =
       isTickDue ||
@@ -135,6 +138,12 @@ export function startMonitoringRun(dependencies: RunDependencies, options: RunOp
     update(monitor.evaluate);
   }
 
+  function evaluateIfIdle(): void {
+    const remainingMs = lastEvaluationAt + MAX_IDLE_MS - getNow();
+    idleTimer = setTimeout(evaluateIfIdle, remainingMs > 0 ? remainingMs : MAX_IDLE_MS);
+    if (remainingMs <= 0) evaluate();
+  }
+
   function handleSamples(samples: readonly number[]): void {
     const now = getNow();
     monitor.handleSamples(samples, now);
@@ -147,7 +156,6 @@ export function startMonitoringRun(dependencies: RunDependencies, options: RunOp
     update((now) => monitor.handleStatus(status, now));
   }
 
-  const timer = setInterval(evaluate, EVALUATION_INTERVAL_MS);
   const subscriptions = [
     mat.onBreathSamples(handleSamples),
     mat.onStatus(handleStatus),
@@ -165,7 +173,7 @@ export function startMonitoringRun(dependencies: RunDependencies, options: RunOp
 
     stop() {
       isStopped = true;
-      clearInterval(timer);
+      clearTimeout(idleTimer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
       alarms.reset();
       void storage.remove(checkpointCollection);
