@@ -3,16 +3,11 @@ import type { ReactNode } from 'react';
 import { BabyFields } from '@/components/baby/BabyFields';
 import { Field } from '@/components/forms/Field';
 import { SetupHero } from '@/components/onboarding/SetupHero';
+import { TempUnitControl } from '@/components/settings/TempUnitControl';
 import { ToddlerLimitOffer } from '@/components/settings/ToddlerLimitOffer';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useBabySetup } from '@/hooks/useBabySetup';
-
-const TEMP_UNIT_OPTIONS = [
-  { value: 'C', label: '°C', accessibilityLabel: 'Celsius' },
-  { value: 'F', label: '°F', accessibilityLabel: 'Fahrenheit' },
-] as const;
 
 export function BabySetupScreen(): ReactNode {
   const { control, birthDate, tempUnit, setTempUnit, submitForm } = useBabySetup();
@@ -28,12 +23,7 @@ export function BabySetupScreen(): ReactNode {
       <BabyFields control={control} />
       {birthDate !== '' && <ToddlerLimitOffer birthDate={birthDate} />}
       <Field label="Temperature unit">
-        <SegmentedControl
-          label="Temperature unit"
-          options={TEMP_UNIT_OPTIONS}
-          value={tempUnit}
-          onChange={setTempUnit}
-        />
+        <TempUnitControl value={tempUnit} onChange={setTempUnit} />
       </Field>
     </Screen>
   );

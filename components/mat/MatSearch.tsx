@@ -85,7 +85,7 @@ export function MatSearch({ onRescan }: { onRescan: () => void }): ReactNode {
         <>
           <SetupHero icon="magnifying-glass" tone="tint" title="No mat found." message="Check that it is powered on." />
           <ListGroup>
-            <ListRow icon="battery-half" title="Charge the mat" subtitle="A flat mat cannot be found." />
+            <ListRow icon="battery-half" title="Charge the mat" subtitle="Its battery may be empty." />
             <ListRow icon="person-walking" title="Move closer" subtitle="Stand in the same room as the mat." />
             <ListRow icon="mobile-screen" title="One phone at a time" subtitle="Close Lulltide on any other phone." />
           </ListGroup>

@@ -65,7 +65,7 @@ export function PermissionsPage({ onBack }: { onBack: () => void }): ReactNode {
         <PermissionRow
           icon="bluetooth-b"
           title="Bluetooth"
-          purpose="To find the mat and stay connected through the night."
+          purpose="To stay connected to the mat all night."
           consequence="Lulltide cannot reach the mat."
           isAnswered={isAnswered}
           isAllowed={isBluetoothAllowed}

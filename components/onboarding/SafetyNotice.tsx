@@ -50,8 +50,9 @@ const TOPICS: SafetyTopic[] = [
     tone: 'audio',
     title: 'What can silence the alarm',
     points: [
-      'A phone that is flat, switched off or has restarted. Keep it charging, and start monitoring again after a restart.',
-      'Swiping the app away or force-stopping it. Lulltide tries to warn you, but a muted phone can stay silent unless it is on iOS 26 or later with alarms allowed.',
+      'A flat battery or a restart. Keep the phone charging, and start monitoring again after it restarts.',
+      'Closing the app, which stops monitoring. Lulltide warns you, but a muted phone can stay silent unless it has iOS 26 or later with alarms allowed.',
+      'On Android, Force stop and some battery savers. They end monitoring with no warning.',
       'Low volume, Do Not Disturb or headphones. Try Test alarm in Settings, set up as you would be at night.',
     ],
   },

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View, type ImageRequireSource } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
@@ -15,11 +15,12 @@ const PULSE_SCALE = 1.12;
 const HALO_OPACITY = 0.06;
 
 interface SetupHeroProps {
-  icon: string;
+  /** An icon's name, or an image in its place. */
+  icon: string | ImageRequireSource;
   tone: ToneName;
   title: string;
   message: string;
-  /** Uses the smaller badge, as a short screen always does. */
+  /** For a page that needs the room: the badge is smaller, and a short screen has none. */
   isCompact?: boolean;
   isPulsing?: boolean;
 }
@@ -40,10 +41,16 @@ export function SetupHero({ icon, tone, title, message, isCompact, isPulsing }: 
 
   return (
     <View style={styles.hero}>
-      <View style={{ padding: isShort ? SPACING.sm : SPACING.lg }}>
-        <Animated.View style={[styles.halo, haloColor, pulseStyle]} />
-        <IconBadge icon={icon} tone={tone} size={isCompact || isShort ? 'circle' : 'hero'} />
-      </View>
+      {!(isCompact && isShort) && (
+        <View style={{ padding: isShort ? SPACING.sm : SPACING.lg }}>
+          <Animated.View style={[styles.halo, haloColor, pulseStyle]} />
+          {typeof icon === 'string' ? (
+            <IconBadge icon={icon} tone={tone} size={isCompact || isShort ? 'circle' : 'hero'} />
+          ) : (
+            <Image aria-hidden source={icon} style={isShort ? styles.smallImage : styles.image} />
+          )}
+        </View>
+      )}
       <View style={styles.text}>
         <AppText role="heading" variant={isShort ? 'title' : 'largeTitle'} isCentered>
           {title}
@@ -59,5 +66,7 @@ export function SetupHero({ icon, tone, title, message, isCompact, isPulsing }: 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   halo: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderRadius: RADIUS.full },
+  image: { width: 140, height: 140, borderRadius: 70 },
+  smallImage: { width: 80, height: 80, borderRadius: 40 },
   text: { gap: SPACING.sm, maxWidth: 400, paddingHorizontal: SPACING.sm },
 });

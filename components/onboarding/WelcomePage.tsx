@@ -8,6 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { OnboardingPage } from './OnboardingPage';
 import { SetupHero } from './SetupHero';
 
+const APP_ICON: number = require('../../assets/images/icon.png');
+
 export function WelcomePage({ onNext }: { onNext: () => void }): ReactNode {
   const actions = (
     <>
@@ -18,17 +20,17 @@ export function WelcomePage({ onNext }: { onNext: () => void }): ReactNode {
   return (
     <OnboardingPage pageIndex={0} actions={actions}>
       <SetupHero
-        icon="moon"
+        icon={APP_ICON}
         tone="tint"
         title="Welcome to Lulltide"
-        message="The screen and alarm for the mat your baby sleeps on."
+        message="Watch over your baby’s breathing and sleep, through the mat in their cot."
       />
       <ListGroup>
         <ListRow
           icon="wave-square"
           tone="breathing"
           title="See each breath"
-          subtitle="An alarm sounds if breathing is slow, fast or stops."
+          subtitle="Alarms for slow, fast or no breathing."
         />
         <ListRow
           icon="chart-simple"

@@ -9,8 +9,8 @@ export interface ScenarioPlayer {
   scenarioStore: StoreApi<{ scenario: Scenario }>;
   /** Ends the current scenario, restores the default readings and power, and starts `name`. */
   playScenario(name: ScenarioName): void;
-  /** Plays `samples` as a scenario named `label`. */
-  playRecordingScenario(label: string, samples: ArrayLike<number>): void;
+  /** Plays `samples` as a scenario, after which normal breathing resumes. */
+  playRecordingScenario(fileName: string, samples: ArrayLike<number>): void;
 }
 
 export function createScenarioPlayer(mat: MatControls): ScenarioPlayer {
@@ -38,11 +38,11 @@ export function createScenarioPlayer(mat: MatControls): ScenarioPlayer {
   return {
     scenarioStore,
     playScenario: (name) => startScenario(SCENARIOS[name]),
-    playRecordingScenario(label, samples) {
+    playRecordingScenario(fileName, samples) {
       const durationSec = samples.length / SAMPLE_RATE_HZ;
       startScenario({
-        label,
-        description: `${Math.round(durationSec)} s`,
+        label: 'Recording',
+        description: fileName,
         steps: [{ apply: () => mat.playRecording(samples), durationSec }],
       });
     },

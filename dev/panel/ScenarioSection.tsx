@@ -45,7 +45,7 @@ export function ScenarioSection({ simulatedMat }: { simulatedMat: SimulatedMat }
       ))}
       <PanelButton
         label="Play a recording"
-        description={isRecordingActive ? `${activeScenario.label}, ${activeScenario.description}` : '.i16 file, 25 Hz'}
+        description={isRecordingActive ? activeScenario.description : '.i16 file, 25 Hz'}
         isActive={isRecordingActive}
         onPress={() => playRecording().catch((error: unknown) => setErrorMessage(String(error)))}
       />

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { encodeBreathPacket, encodeStatusPacket } from '@/dev/mat/packetEncoder';
 import { decodeBreathPacket, decodeStatusPacket } from '@/domain/mat/packetDecoder';

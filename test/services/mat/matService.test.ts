@@ -1,10 +1,10 @@
 import { createSimulatedMat, SIMULATED_MAT, type SimulatedMatOptions } from '@/dev/mat/simulatedMat';
-import { createEmitter } from '@/domain/emitter';
 import { RECONNECT_DELAY_MS } from '@/services/mat/matConnection';
 import { matCollection } from '@/services/mat/matRepository';
 import { createMatService, PAIRING_TIMEOUT_MS, SCAN_TIMEOUT_MS } from '@/services/mat/matService';
 import { STALE_TIMEOUT_MS, STALL_TIMEOUT_MS } from '@/services/mat/signalWatcher';
 import { createStorageService } from '@/services/storage/storageService';
+import { createFakeDeviceControl } from '@/test/fakes/fakeDeviceControl';
 import { createFakeStorage } from '@/test/fakes/fakeStorage';
 
 const CANDIDATE = { id: SIMULATED_MAT.id, name: SIMULATED_MAT.name, rssi: -50 };
@@ -20,12 +20,9 @@ async function loadService({ isPaired = true, ...options }: SimulatedMatOptions 
   await storage.open();
   if (isPaired) await storage.write(matCollection, SIMULATED_MAT);
 
-  const foregroundEmitter = createEmitter<boolean>();
-  let isForeground = true;
-  const deviceControl = { isForeground: () => isForeground, onForegroundChange: foregroundEmitter.subscribe };
-  async function setForeground(value: boolean) {
-    isForeground = value;
-    foregroundEmitter.emit(value);
+  const deviceControl = createFakeDeviceControl();
+  async function setForeground(isForeground: boolean) {
+    deviceControl.setForeground(isForeground);
     await advanceTime(0);
   }
 
@@ -116,6 +113,16 @@ describe('reconnection', () => {
     expect(getState().connectionState).toBe('connected');
   });
 
+  test('starts on the return to the foreground if the permission was granted without an event', async () => {
+    const { getState, simulatedMat, setForeground, getBluetoothState } = await loadService({
+      bluetoothState: 'denied',
+    });
+    await setForeground(false);
+    getBluetoothState.mockResolvedValue('ready');
+    await setForeground(true);
+    expect([getState().bluetoothState, simulatedMat.getConnectCount()]).toEqual(['ready', 1]);
+  });
+
   test('is not attempted while Bluetooth is off', async () => {
     const { simulatedMat } = await loadService();
     simulatedMat.setBluetoothState('off');
@@ -127,6 +134,15 @@ describe('reconnection', () => {
     const { simulatedMat } = await loadService();
     simulatedMat.setStreamSilent(stream, true);
     await advanceTime(STALL_TIMEOUT_MS);
+    expect(simulatedMat.getConnectCount()).toBe(2);
+  });
+
+  test('replaces a link with one silent stream although no timer fires', async () => {
+    const { simulatedMat } = await loadService();
+    jest.clearAllTimers();
+    await advanceTime(STALL_TIMEOUT_MS);
+    simulatedMat.sendPacket('breath', new Uint8Array(2));
+    await advanceTime(0);
     expect(simulatedMat.getConnectCount()).toBe(2);
   });
 
