@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import { EmptyQueue } from '@/components/audio/EmptyQueue';
@@ -14,6 +14,7 @@ import { Columns } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SPACING } from '@/constants/layout';
 import type { Track } from '@/domain/audio/track';
 import { useAudioState } from '@/hooks/useAudio';
 import { useAudioRefresh } from '@/hooks/useAudioOutput';
@@ -49,7 +50,7 @@ export function AudioScreen(): ReactNode {
             <>
               <SectionHeader
                 title="Queue"
-                accessory={<Button label="Library" variant="text" onPress={openLibrary} />}
+                accessory={<Button label="Library" variant="text" onPress={openLibrary} style={styles.libraryButton} />}
               />
               <QueueList scrollViewRef={scrollViewRef} onOpenOptions={setOptionsTrack} />
             </>
@@ -62,3 +63,5 @@ export function AudioScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ libraryButton: { margin: -SPACING.sm } });

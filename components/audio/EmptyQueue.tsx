@@ -29,7 +29,7 @@ export function EmptyQueue({ onOpenLibrary }: { onOpenLibrary: () => void }): Re
         icon="list"
         tone="audio"
         title="The queue is empty"
-        hint={`Your library has ${formatCount(trackCount, 'track')} to choose from.`}
+        hint={`Your library has ${formatCount(trackCount, 'track')}.`}
         action={{ label: 'Open library', onPress: onOpenLibrary }}
       />
     );

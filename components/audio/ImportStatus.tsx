@@ -19,7 +19,7 @@ const FAILURE_MESSAGES: Record<ImportFailureReason, string> = {
   queueFull: QUEUE_FULL_MESSAGE,
   diskFull: 'There isn’t enough space on this phone. Free some and try again.',
   copyFailed: 'Copying failed. Check that the file is downloaded and the phone has free space.',
-  unplayable: 'This can’t be played. Try an MP3, M4A, M4B or WAV file that isn’t copy-protected.',
+  unplayable: 'Can’t be played. Use MP3, M4A, M4B or WAV files without copy protection.',
 };
 
 /** Returns one paragraph per reason, each naming its first files. */
@@ -29,7 +29,7 @@ function describeFailures(failures: ImportFailure[]): string {
     const names = failures.filter((failure) => failure.reason === reason).map(({ fileName }) => `“${fileName}”`);
     const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
     const suffix = unlistedCount > 0 ? ` and ${unlistedCount} more` : '';
-    return `${names.slice(0, MAX_LISTED_NAME_COUNT).join(', ')}${suffix}\n${FAILURE_MESSAGES[reason]}`;
+    return `${names.slice(0, MAX_LISTED_NAME_COUNT).join(', ')}${suffix}: ${FAILURE_MESSAGES[reason]}`;
   });
   return paragraphs.join('\n\n');
 }

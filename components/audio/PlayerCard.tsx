@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/layout';
-import { isAudiobook, type Track } from '@/domain/audio/track';
+import { isResumable, type Track } from '@/domain/audio/track';
 import { useAudioState } from '@/hooks/useAudio';
 import { useAudioOutput } from '@/hooks/useAudioOutput';
 
@@ -41,7 +41,7 @@ export function PlayerCard({ track, onOpenSpeaker }: { track: Track; onOpenSpeak
         <IconButton icon="bluetooth-b" label="Speaker" color="audio" onPress={onOpenSpeaker} />
       </View>
       <SeekBar durationSec={track.durationSec} />
-      <TransportControls hasSeekButtons={isAudiobook(track)} />
+      <TransportControls hasSeekButtons={isResumable(track)} />
       <VolumeControl />
     </Card>
   );

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
@@ -7,8 +7,18 @@ import { Card } from '@/components/ui/Card';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Track } from '@/domain/audio/track';
 import { useAudioState } from '@/hooks/useAudio';
+import type { AudioState } from '@/services/audio/audioStore';
 
 import { QueueRow } from './QueueRow';
+
+const SCREEN_ROW_COUNT = 12;
+
+/** Each added row lays out the whole grid again, so imported rows past the first screen wait until the import ends. */
+function selectRenderedTracks({ tracks, queue, importProgress }: AudioState): Track[] {
+  const rowCount = importProgress ? Math.max(SCREEN_ROW_COUNT, importProgress.initialQueueLength) : queue.length;
+  const tracksById = new Map(tracks.map((track) => [track.id, track]));
+  return queue.slice(0, rowCount).flatMap((trackId) => tracksById.get(trackId) ?? []);
+}
 
 interface QueueListProps {
   /** Scrolled while a row is dragged to its edge. */
@@ -18,12 +28,7 @@ interface QueueListProps {
 
 export function QueueList({ scrollViewRef, onOpenOptions }: QueueListProps): ReactNode {
   const { audio } = useServices();
-  const tracks = useAudioState((state) => state.tracks);
-  const queue = useAudioState((state) => state.queue);
-  const queuedTracks = useMemo(
-    () => queue.flatMap((trackId) => tracks.find(({ id }) => id === trackId) ?? []),
-    [queue, tracks],
-  );
+  const tracks = useAudioState(selectRenderedTracks);
   const renderRow = useCallback<SortableGridRenderItem<Track>>(
     ({ item }) => <QueueRow track={item} onOpenOptions={onOpenOptions} />,
     [onOpenOptions],
@@ -32,7 +37,7 @@ export function QueueList({ scrollViewRef, onOpenOptions }: QueueListProps): Rea
   return (
     <Card style={styles.card}>
       <Sortable.Grid
-        data={queuedTracks}
+        data={tracks}
         renderItem={renderRow}
         customHandle
         dragActivationDelay={0}

@@ -12,7 +12,7 @@ import { SEEK_STEP_SEC } from '@/services/audio/playback';
 
 const PLAY_BUTTON_SIZE = 64;
 
-/** `hasSeekButtons` is for audiobooks, whose seek bar is too coarse for a few seconds. */
+/** `hasSeekButtons` is for long tracks, whose seek bar is too coarse for a few seconds. */
 export function TransportControls({ hasSeekButtons }: { hasSeekButtons: boolean }): ReactNode {
   const styles = useStyles();
   const { audio } = useServices();

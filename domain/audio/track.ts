@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const MAX_TITLE_LENGTH = 120;
-const MIN_AUDIOBOOK_DURATION_SEC = 10 * 60;
+const MIN_RESUMABLE_DURATION_SEC = 10 * 60;
 const EXTENSION_PATTERN = /\.[a-z0-9]{2,5}$/i;
 
 export const trackSchema = z.object({
@@ -14,9 +14,13 @@ export const trackSchema = z.object({
 });
 export type Track = z.infer<typeof trackSchema>;
 
-/** An audiobook resumes where it stopped; any other track restarts. */
-export function isAudiobook({ fileName, durationSec }: Track): boolean {
-  return fileName.endsWith('.m4b') || durationSec >= MIN_AUDIOBOOK_DURATION_SEC;
+export function isAudiobook({ fileName }: Track): boolean {
+  return fileName.endsWith('.m4b');
+}
+
+/** Whether the track resumes where it stopped. Long tracks do, because audiobooks also come as MP3 files. */
+export function isResumable(track: Track): boolean {
+  return isAudiobook(track) || track.durationSec >= MIN_RESUMABLE_DURATION_SEC;
 }
 
 /** Keeps only the extension of `pickedName`, so the result is unique and needs no URI escaping. */

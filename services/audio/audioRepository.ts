@@ -7,7 +7,7 @@ import type { Collection } from '@/services/storage/collection';
 const playerStateSchema = z.object({
   currentTrackId: z.string().nullable(),
   volume: z.number().min(0).max(1),
-  /** Seconds by track id, for audiobooks. */
+  /** Seconds by track id, for resumable tracks. */
   resumePositions: z.record(z.string(), z.number()),
   knownSpeakers: z.array(knownSpeakerSchema),
 });

@@ -17,6 +17,8 @@ export interface ImportProgress {
   fileName: string;
   completedCount: number;
   totalCount: number;
+  /** The length of the queue before the import. */
+  initialQueueLength: number;
 }
 
 export interface AudioState extends PlayerState {

@@ -1,7 +1,7 @@
 import type { AudioPlayer, PlayerEvent } from '@/adapters/audioPlayer/types';
 import type { FileAccess } from '@/adapters/fileAccess/types';
 import { findAdjacentTrackId } from '@/domain/audio/queue';
-import { isAudiobook } from '@/domain/audio/track';
+import { isResumable } from '@/domain/audio/track';
 import { getEffectiveVolume } from '@/domain/audio/volume';
 
 import { getCurrentTrack, type AudioStore } from './audioStore';
@@ -9,7 +9,7 @@ import { createSleepTimer } from './sleepTimer';
 
 export const SEEK_STEP_SEC = 15;
 const POSITION_SAVE_INTERVAL_SEC = 15;
-/** Later than this into a track, `skipToPrevious` restarts it. An audiobook is never restarted that way. */
+/** Later than this into a track, `skipToPrevious` restarts it. A resumable track is never restarted that way. */
 const RESTART_THRESHOLD_SEC = 3;
 
 export interface PlaybackControls {
@@ -62,7 +62,7 @@ export function createPlayback({ store, audioPlayer, fileAccess, savePlayerState
   function savePosition(): void {
     const state = store.getState();
     const track = getCurrentTrack(state);
-    if (!track || !isAudiobook(track)) return;
+    if (!track || !isResumable(track)) return;
     store.setState({ resumePositions: { ...state.resumePositions, [track.id]: state.positionSec } });
     savePlayerState();
   }
@@ -197,7 +197,7 @@ export function createPlayback({ store, audioPlayer, fileAccess, savePlayerState
       skipToPrevious() {
         const state = store.getState();
         const track = getCurrentTrack(state);
-        if (track && !isAudiobook(track) && state.positionSec > RESTART_THRESHOLD_SEC) seekTo(0);
+        if (track && !isResumable(track) && state.positionSec > RESTART_THRESHOLD_SEC) seekTo(0);
         else switchTrack(findTrackId('previous', true), state.isPlaying);
       },
 

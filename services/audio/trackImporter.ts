@@ -60,11 +60,14 @@ export function createTrackImporter({ store, audioPlayer, fileAccess, addTrack }
   }
 
   async function importPickedFiles(files: PickedFile[]): Promise<number> {
+    const initialQueueLength = store.getState().queue.length;
     let addedCount = 0;
     if (files.length > 0) store.setState({ importFailures: [] });
     for (const [completedCount, file] of files.entries()) {
       if (isCancelled) break;
-      store.setState({ importProgress: { fileName: file.name, completedCount, totalCount: files.length } });
+      store.setState({
+        importProgress: { fileName: file.name, completedCount, totalCount: files.length, initialQueueLength },
+      });
       const result = await importFile(file);
       if (result === 'added') addedCount += 1;
       else if (!isCancelled) {

@@ -46,14 +46,14 @@ test('an unreadable library is an error and not an empty state', async () => {
 describe('a refused file is named with its cause', () => {
   test('when it cannot be played', async () => {
     await renderAudio([{ name: 'Notes.mp3', text: 'text' }]);
-    expect(screen.getByText(/“Notes.mp3” This can’t be played/)).toBeOnTheScreen();
+    expect(screen.getByText(/“Notes.mp3”: Can’t be played/)).toBeOnTheScreen();
   });
 
   test('when the disk is full', async () => {
     const { fileAccess } = await renderAudio([]);
     fileAccess.availableByteCount = 0;
     await addAudioFiles(fileAccess, twoFiles);
-    expect(screen.getByText(/“Lullaby.mp3”, “Rain.wav” There isn’t enough space/)).toBeOnTheScreen();
+    expect(screen.getByText(/“Lullaby.mp3”, “Rain.wav”: There isn’t enough space/)).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { pickAudioFiles, readAudioFile } from './audioSupport';
+import { createNumberedFiles, pickAudioFiles, readAudioFile } from './audioSupport';
 import { openApp, openTab } from './support';
 
 const files = [
@@ -34,8 +34,13 @@ test('MP3, M4A and WAV files import and play to their ends in order', async ({ p
 
 test('a file that is not audio is refused and not stored', async ({ page }) => {
   await pickAudioFiles(page, [readAudioFile('README.md', 'Notes.mp3')]);
-  await expect(page.getByText('This can’t be played')).toBeVisible();
+  await expect(page.getByText('Can’t be played')).toBeVisible();
   expect(await page.evaluate(() => lulltide.adapters.fileAccess.listStoredFileNames())).toEqual([]);
+});
+
+test('every row of a large import is shown when it ends', async ({ page }) => {
+  await pickAudioFiles(page, createNumberedFiles(15));
+  await expect(page.getByTestId('drag-handle')).toHaveCount(15);
 });
 
 test('dragging a row reorders the queue, also after a reload', async ({ page }) => {
@@ -56,6 +61,17 @@ test('dragging a row reorders the queue, also after a reload', async ({ page }) 
   await page.reload();
   await openTab(page, 'Audio');
   await expectQueue(page, expectedTitles);
+});
+
+test('a row held at the bottom edge scrolls the queue', async ({ page }) => {
+  await pickAudioFiles(page, createNumberedFiles(15));
+  const handles = page.getByTestId('drag-handle');
+  await expect(handles).toHaveCount(15);
+  await handles.first().hover();
+  await page.mouse.down();
+  await page.waitForTimeout(500);
+  await page.mouse.move(350, 780, { steps: 20 });
+  await expect(handles.last()).toBeInViewport();
 });
 
 test('an audiobook resumes after a reload at the position chosen on the seek bar', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { createStoredFileName, createTitle, isAudiobook, type Track } from '@/domain/audio/track';
+import { createStoredFileName, createTitle, isResumable, type Track } from '@/domain/audio/track';
 
 const track: Track = { id: 'id', title: 'Rain', fileName: 'id.mp3', durationSec: 180, addedAt: 0 };
 
@@ -28,6 +28,6 @@ test.each([
   ['id.mp3', 599, false],
   ['id.mp3', 600, true],
   ['id.m4b', 60, true],
-])('isAudiobook of %s with %i s is %s', (fileName, durationSec, expected) => {
-  expect(isAudiobook({ ...track, fileName, durationSec })).toBe(expected);
+])('isResumable of %s with %i s is %s', (fileName, durationSec, expected) => {
+  expect(isResumable({ ...track, fileName, durationSec })).toBe(expected);
 });

@@ -21,8 +21,8 @@ test('progress is published for each file and cleared at the end', async () => {
   audio.store.subscribe(({ importProgress }) => importProgress && progressValues.add(importProgress));
   await importFiles(createNumberedFiles(2));
   expect([...progressValues]).toEqual([
-    { fileName: 'Track 1.mp3', completedCount: 0, totalCount: 2 },
-    { fileName: 'Track 2.mp3', completedCount: 1, totalCount: 2 },
+    { fileName: 'Track 1.mp3', completedCount: 0, totalCount: 2, initialQueueLength: 0 },
+    { fileName: 'Track 2.mp3', completedCount: 1, totalCount: 2, initialQueueLength: 0 },
   ]);
   expect(audio.store.getState().importProgress).toBeNull();
 });
