@@ -1,9 +1,9 @@
 import { customAlphabet } from 'nanoid/non-secure';
 
+import { createSerialQueue } from '@/domain/serialQueue';
 import { SECOND_MS } from '@/domain/time';
 import type { IosAlarmModule } from '@/modules/alarm-output';
 
-import { createSerialQueue } from '../serialQueue';
 import type { SystemAlarms } from './alarmPath';
 import { getSoundFileName } from './alarmSignals';
 import { tryCallAsync } from './failures';

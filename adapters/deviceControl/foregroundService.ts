@@ -1,9 +1,9 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 
+import { createSerialQueue } from '@/domain/serialQueue';
 import { SECOND_MS } from '@/domain/time';
 
-import { createSerialQueue } from '../serialQueue';
 import type { DeviceControl } from './types';
 
 export type BackgroundMonitoring = Pick<

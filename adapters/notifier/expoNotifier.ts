@@ -1,9 +1,9 @@
 import * as Notifications from 'expo-notifications';
 
+import { createSerialQueue } from '@/domain/serialQueue';
 import { SECOND_MS } from '@/domain/time';
 
 import { getSoundFileName } from '../alarmOutput/alarmSignals';
-import { createSerialQueue } from '../serialQueue';
 import { createChannel, getChannelId, hasMutedAlarmChannel } from './channels';
 import type { NotificationKind, NotificationRequest, NotificationTap, Notifier, PermissionStatus } from './types';
 

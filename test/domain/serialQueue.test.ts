@@ -1,4 +1,4 @@
-import { createSerialQueue } from '@/adapters/serialQueue';
+import { createSerialQueue } from '@/domain/serialQueue';
 
 it('runs the next operation after a rejection', async () => {
   const enqueue = createSerialQueue();
