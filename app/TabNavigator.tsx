@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MonitoringStrip } from '@/components/monitor/MonitoringStrip';
 import { Icon } from '@/components/ui/Icon';
+import { SPACING } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
+import { useLayout } from '@/contexts/LayoutContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { AudioScreen } from './audio';
@@ -38,6 +40,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 
 export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
+  const { width, isWide } = useLayout();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -45,7 +48,10 @@ export function TabNavigator(): ReactNode {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: TYPOGRAPHY.caption,
+        tabBarLabelStyle: isWide
+          ? TYPOGRAPHY.bodyStrong
+          : { ...TYPOGRAPHY.caption, maxWidth: width / TABS.length, marginHorizontal: -SPACING.xs },
+        tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
         // Five labels have no room to grow. iOS shows them enlarged on a long press.
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },

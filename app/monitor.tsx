@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { Screen } from '@/components/ui/Screen';
 import { useConfirm } from '@/contexts/ConfirmContext';
+import { useLayout } from '@/contexts/LayoutContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useMonitoringState } from '@/hooks/useMonitoring';
@@ -24,7 +25,8 @@ export function MonitorScreen(): ReactNode {
   const { monitoring } = useServices();
   const confirm = useConfirm();
   const isVisible = useIsScreenVisible();
-  const isOffMat = useMonitoringState((state) => state.status === 'offMat');
+  const { isShort } = useLayout();
+  const status = useMonitoringState((state) => state.status);
 
   async function requestStop(): Promise<void> {
     const isConfirmed = await confirm({
@@ -37,14 +39,17 @@ export function MonitorScreen(): ReactNode {
     if (isConfirmed) monitoring.stop();
   }
 
+  const stopButton = <Button variant="outline" icon="stop" label="Stop" onPress={() => void requestStop()} />;
+
   return (
-    <Screen footer={<Button variant="outline" icon="stop" label="Stop" onPress={() => void requestStop()} />}>
+    <Screen footer={!isShort && stopButton}>
       {isVisible && <KeepAwake />}
       <MonitorBanners />
       <LiveRate />
       <WaveformCard isVisible={isVisible} />
-      {isOffMat && <LogFeedButton />}
-      <Columns primary={<RoomReadings />} secondary={<ActiveSessionCard />} />
+      {status === 'offMat' && <LogFeedButton />}
+      <Columns primary={<RoomReadings />} secondary={status !== 'apnea' && <ActiveSessionCard />} />
+      {isShort && stopButton}
     </Screen>
   );
 }

@@ -85,7 +85,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
 /** The alarm overlay has the same colours in light and dark. */
 export const OVERLAY_COLORS = {
   urgent: '#b91c1c',
-  battery: '#92400e',
+  battery: '#b45309',
   wake: '#5b4a85',
   text: '#ffffff',
   panel: '#00000047',

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,21 +7,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { OVERLAY_COLORS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
-import { getEmergencyNumber } from '@/domain/settings/emergencyNumber';
-import { useSettings } from '@/hooks/useSettings';
+import { useEmergencyCall } from '@/hooks/useEmergencyCall';
 
 function EmergencyCallButton(): ReactNode {
-  const { device } = useServices();
-  const phoneNumber = getEmergencyNumber(useSettings(), device.getLocale().regionCode);
-  const [hasCallFailed, setHasCallFailed] = useState(false);
-  const label = hasCallFailed ? `Call ${phoneNumber} from another phone` : `Call ${phoneNumber}`;
-
+  const { label, onPress } = useEmergencyCall();
   return (
-    <Touchable
-      aria-label={label}
-      onPress={() => device.openDialler(phoneNumber).catch(() => setHasCallFailed(true))}
-      style={[styles.button, styles.callButton]}
-    >
+    <Touchable aria-label={label} onPress={onPress} style={[styles.button, styles.callButton]}>
       <Icon name="phone" style={styles.callText} />
       <AppText variant="button" isCentered style={[styles.callText, styles.callLabel]}>
         {label}

@@ -21,10 +21,10 @@ import { AlarmSteps } from './AlarmSteps';
 
 function AlarmView({ alarm, otherAlarms }: { alarm: Alarm; otherAlarms: Alarm[] }): ReactNode {
   const now = useMonitoringState((state) => state.now);
-  const { isShort, hasLargeText } = useLayout();
-  const { color, icon, title, message, steps } = getAlarmContent(alarm, useBaby()?.name ?? 'your baby');
+  const { width, height, isShort, hasLargeText } = useLayout();
+  const { color, icon, title, message, steps } = getAlarmContent(alarm, useBaby()?.name);
   const bpm = getAlarmBpm(alarm);
-  const isCompact = (isShort || hasLargeText) && steps.length > 0;
+  const isCompact = (isShort || hasLargeText) && (steps.length > 0 || width > height);
   const titleRef = useRef<Text>(null);
 
   useBackButton(() => {});

@@ -5,6 +5,9 @@ import type { EventType } from '@/domain/sleep/types';
 import { EVENT_LABELS } from '@/utils/eventLabels';
 import { getAlarmMessage } from '@/utils/monitorLabels';
 
+/** A longer name would push the third step off a small screen. */
+const MAX_NAME_LENGTH = 16;
+
 const APPEARANCES: Record<EventType, { color: string; icon: string }> = {
   apnea: { color: OVERLAY_COLORS.urgent, icon: 'triangle-exclamation' },
   disconnect: { color: OVERLAY_COLORS.urgent, icon: 'link-slash' },
@@ -31,7 +34,8 @@ function getSteps(type: EventType, babyName: string): string[] {
   ];
 }
 
-export function getAlarmContent(alarm: Alarm, babyName: string): AlarmContent {
+export function getAlarmContent(alarm: Alarm, name: string | undefined): AlarmContent {
+  const babyName = name !== undefined && name.length <= MAX_NAME_LENGTH ? name : 'your baby';
   const needsCheckNow = isBreathingAlarm(alarm) && alarm.clearedAt === null;
   return {
     ...APPEARANCES[alarm.type],

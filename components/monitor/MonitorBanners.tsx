@@ -4,11 +4,12 @@ import { Banner } from '@/components/ui/Banner';
 import { ALARM_RULES } from '@/domain/monitoring/alarmRules';
 import type { Alarm, Notice, PreflightProblem } from '@/domain/monitoring/types';
 import { SECOND_MS } from '@/domain/time';
+import { useEmergencyCall } from '@/hooks/useEmergencyCall';
 import { useMonitoringState, usePreflightState } from '@/hooks/useMonitoring';
 import { usePreflightBanners } from '@/hooks/usePreflightBanners';
 import { EVENT_LABELS } from '@/utils/eventLabels';
 import { formatStopwatch } from '@/utils/format';
-import { getAlarmMessage, NOTICE_MESSAGES } from '@/utils/monitorLabels';
+import { NOTICE_MESSAGES, SIGNAL_LOSS_MESSAGES } from '@/utils/monitorLabels';
 
 const NOTICE_ICONS: Record<Notice, string> = {
   matBatteryLow: 'battery-quarter',
@@ -28,7 +29,8 @@ const PERSISTENT_PROBLEMS: PreflightProblem[] = [
 
 function AcknowledgedAlarmBanner({ alarm }: { alarm: Alarm }): ReactNode {
   const now = useMonitoringState((state) => state.now);
-  const message =
+  const emergencyCall = useEmergencyCall();
+  const countdown =
     alarm.realarmAt === null
       ? 'Sounds again if it continues once breathing can be watched.'
       : `Sounds again in ${formatStopwatch(Math.ceil((alarm.realarmAt - now) / SECOND_MS))} if it continues.`;
@@ -37,7 +39,8 @@ function AcknowledgedAlarmBanner({ alarm }: { alarm: Alarm }): ReactNode {
       tone="danger"
       icon="bell"
       title={EVENT_LABELS[alarm.type]}
-      message={alarm.type === 'disconnect' ? `${getAlarmMessage(alarm)} ${message}` : message}
+      message={alarm.cause === null ? countdown : `${SIGNAL_LOSS_MESSAGES[alarm.cause]} ${countdown}`}
+      action={alarm.type === 'apnea' ? emergencyCall : undefined}
     />
   );
 }

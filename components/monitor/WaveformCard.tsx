@@ -17,7 +17,7 @@ import { WaveformCanvas } from './WaveformCanvas';
 
 const UNWATCHED_MESSAGES = {
   noSignal: 'Breathing is not being watched. Trying to reach the mat…',
-  offMat: 'Breathing is not being watched. Monitoring resumes by itself when your baby is back.',
+  offMat: 'Breathing is not being watched. It resumes by itself when your baby is back.',
 };
 
 function LiveTrace({ isVisible, height }: { isVisible: boolean; height: number }): ReactNode {
@@ -40,7 +40,7 @@ function LiveTrace({ isVisible, height }: { isVisible: boolean; height: number }
 export function WaveformCard({ isVisible }: { isVisible: boolean }): ReactNode {
   const { slowBpm, fastBpm } = useSettings();
   const layout = useLayout();
-  const height = Math.round(layout.height * (layout.isWide ? 0.3 : 0.19));
+  const height = Math.round(layout.height * (layout.isWide && !layout.isShort ? 0.3 : 0.2));
   const unwatchedStatus = useMonitoringState(({ status }) =>
     status === 'noSignal' || status === 'offMat' ? status : null,
   );

@@ -14,6 +14,7 @@ export function AppSwitch({ label, value, onChange }: AppSwitchProps): ReactNode
   const { colors } = useTheme();
   return (
     <Switch
+      accessible
       aria-label={label}
       value={value}
       onValueChange={onChange}

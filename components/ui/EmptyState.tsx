@@ -35,7 +35,14 @@ export function EmptyState({ icon, tone, title, hint, action }: EmptyStateProps)
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xxl,
+  },
   text: { gap: SPACING.xs, maxWidth: 340 },
   action: { paddingHorizontal: SPACING.xxl },
 });

@@ -72,7 +72,7 @@ export function Screen({
           <StorageBanner />
           {children}
         </ScrollView>
-        {footer && <View style={[columnStyle, styles.footer]}>{footer}</View>}
+        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -84,5 +84,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   titleText: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  footer: { maxWidth: NARROW_CONTENT_MAX_WIDTH, gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 }));

@@ -69,6 +69,23 @@ test('the room temperature follows the unit', async () => {
   expect(screen.getByLabelText(/^Room: 6[78]\.\d °F/)).toBeOnTheScreen();
 });
 
+test('the call button stays on Monitor after an apnea is acknowledged', async () => {
+  const { simulatedMat, deviceControl } = await renderMonitoringApp();
+  simulatedMat.setBreathingRate(0);
+  await advanceSeconds(24);
+  await press('Acknowledge');
+  await press('Call 999');
+  expect(deviceControl.dialledNumbers).toEqual(['999']);
+});
+
+test('the live screen commits at most twice a second, with a packet per sample', async () => {
+  const onCommit = jest.fn();
+  await renderMonitoringApp({ onCommit, matOptions: { samplesPerPacket: 1 } });
+  onCommit.mockClear();
+  for (let sampleIndex = 0; sampleIndex < 30 * 25; sampleIndex += 1) await advanceSeconds(1 / 25);
+  expect(onCommit.mock.calls.length).toBeLessThanOrEqual(30 * 2);
+});
+
 test('a change of status is announced, and a change of rate is not', async () => {
   const { simulatedMat } = await renderMonitoringApp();
   const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();

@@ -7,6 +7,7 @@ const VIEWPORTS = {
   'tablet-landscape': { width: 1180, height: 820 },
 };
 const SETTLE_MS = 600;
+const HIDE_REFRESH_BADGE = '.__expo_fast_refresh { display: none !important }';
 
 // `VIEWPORTS=phone,small SCHEMES=dark npm run screenshots` captures a subset.
 const viewportNames = process.env.VIEWPORTS?.split(',') ?? Object.keys(VIEWPORTS);
@@ -20,7 +21,7 @@ export async function capture(page: Page, name: string, beforeEach?: () => Promi
       await page.emulateMedia({ colorScheme: scheme });
       await page.waitForTimeout(SETTLE_MS);
       await beforeEach?.();
-      await page.screenshot({ path: `screenshots/${viewportName}/${name}.${scheme}.png` });
+      await page.screenshot({ path: `screenshots/${viewportName}/${name}.${scheme}.png`, style: HIDE_REFRESH_BADGE });
     }
   }
   await page.setViewportSize(VIEWPORTS.phone);

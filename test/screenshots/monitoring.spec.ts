@@ -35,7 +35,7 @@ test('preflight', async ({ page }) => {
     lulltide.adapters.notifier.setPermission('denied');
     lulltide.simulatedMat.setBattery(18);
   });
-  await advanceSeconds(page, 4);
+  await expect(page.getByText('Charge the mat')).toBeVisible();
   await capture(page, 'preflight-several');
   await page.getByRole('button', { name: 'Start anyway' }).click();
   await advanceSeconds(page, 35);

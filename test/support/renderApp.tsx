@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { View } from 'react-native';
 
 import { createApp } from '@/app/createApp';
@@ -13,6 +14,8 @@ type Options = Parameters<typeof createFakeAdapters>[0] & {
   now?: string;
   /** False for a fresh install, or to launch on `storedValues` as they are. */
   isPaired?: boolean;
+  /** Called for each React commit. */
+  onCommit?: () => void;
   /** Runs before the app is created. */
   prepare?: (context: FakeAdapters & { storage: StorageService }) => unknown;
 };
@@ -22,7 +25,13 @@ function FakeDateTimePicker({ accessibilityLabel, onChange }) {
 }
 
 /** Launches the whole app on fakes and fake timers, and lets 2 s pass so that a paired mat is connected. */
-export async function renderApp({ now = '2027-01-11T19:42:00', isPaired = true, prepare, ...options }: Options = {}) {
+export async function renderApp({
+  now = '2027-01-11T19:42:00',
+  isPaired = true,
+  prepare,
+  onCommit = () => {},
+  ...options
+}: Options = {}) {
   jest.useFakeTimers({ now: new Date(now), doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   jest.clearAllTimers();
   const fakes = createFakeAdapters(options);
@@ -32,7 +41,11 @@ export async function renderApp({ now = '2027-01-11T19:42:00', isPaired = true, 
   await prepare?.({ ...fakes, storage });
 
   const { App, services } = createApp({ ...fakes, DateTimePicker: FakeDateTimePicker });
-  render(<App />);
+  render(
+    <Profiler id="app" onRender={onCommit}>
+      <App />
+    </Profiler>,
+  );
   await advanceSeconds(0);
   await advanceSeconds(2);
   return { ...fakes, services };
