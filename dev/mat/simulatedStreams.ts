@@ -5,7 +5,7 @@ import { SECOND_MS } from '@/domain/time';
 import { encodeBreathPacket, encodeStatusPacket } from './packetEncoder';
 import type { SimulatedSensors } from './simulatedSensors';
 
-export type StreamName = 'breath' | 'status';
+type StreamName = 'breath' | 'status';
 
 export interface StreamControls {
   /** The link stays connected, and `stream` sends nothing. */

@@ -1,7 +1,7 @@
 import { format, subYears } from 'date-fns';
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 30;
+const MAX_NAME_LENGTH = 30;
 const MAX_AGE_YEARS = 3;
 
 export const babySchema = z.object({
