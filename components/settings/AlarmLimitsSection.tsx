@@ -10,9 +10,9 @@ import { SettingsGroup } from './SettingsGroup';
 import { SheetRow } from './SheetRow';
 
 const WAKE_CHOICES: Choice<Settings['wakeSensitivity']>[] = [
-  { value: 'low', label: 'Low', description: 'Only strong kicking and rolling', icon: 'moon' },
-  { value: 'med', label: 'Medium', description: 'Steady wriggling', icon: 'cloud-moon' },
-  { value: 'high', label: 'High', description: 'Light stirring too', icon: 'feather' },
+  { value: 'low', label: 'Low', description: 'Only strong movement', icon: 'moon' },
+  { value: 'med', label: 'Medium', description: 'Moderate movement', icon: 'cloud-moon' },
+  { value: 'high', label: 'High', description: 'Light movement too', icon: 'feather' },
 ];
 
 function renderLimitsSheet(closeSheet: () => void): ReactNode {

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { RADIUS, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { getEmergencyNumber } from '@/domain/settings/emergencyNumber';
 import type { AlarmSound } from '@/domain/settings/settings';
@@ -28,6 +30,7 @@ export function AlarmSoundSection(): ReactNode {
   const { isTesting, startTest, stopTest } = useAlarmTest();
   const canRaiseVolume = usePreflightState().readiness?.alarmOutput.canRaiseVolume;
   const { regionCode } = device.getLocale();
+  const testAction = isTesting ? 'Stop' : 'Play';
 
   function selectSound(alarmSound: AlarmSound): void {
     updateSettings({ alarmSound });
@@ -58,11 +61,20 @@ export function AlarmSoundSection(): ReactNode {
         settingName="isVolumeOverrideEnabled"
       />
       <ListRow
-        icon={isTesting ? 'stop' : 'play'}
+        icon="bullhorn"
         tone="audio"
-        title={isTesting ? 'Stop test' : 'Test alarm'}
-        subtitle="As loud as a real alarm"
-        onPress={() => (isTesting ? stopTest() : startTest(settings.alarmSound))}
+        title="Test alarm"
+        subtitle="As loud as a real one"
+        accessory={
+          <Button
+            variant="soft"
+            tone="audio"
+            label={testAction}
+            accessibilityLabel={`${testAction} test alarm`}
+            onPress={isTesting ? stopTest : () => startTest(settings.alarmSound)}
+            style={{ minHeight: TOUCH_TARGET_SIZE, borderRadius: RADIUS.md }}
+          />
+        }
       />
       <SheetRow
         icon="phone"

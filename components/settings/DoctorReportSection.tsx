@@ -26,7 +26,7 @@ export function DoctorReportSection(): ReactNode {
   }
 
   return (
-    <SettingsGroup title="For the doctor" footnote="A PDF of sleep, breathing, alarms and feeds, made on this phone.">
+    <SettingsGroup title="For the doctor" footnote="A PDF of sleep, breathing, alarms and feeds.">
       {DAY_COUNTS.map((dayCount) => (
         <ListRow
           key={dayCount}

@@ -26,7 +26,7 @@ export function NoticesSection(): ReactNode {
         icon="temperature-half"
         tone="sleep"
         title="Room too cold or warm"
-        subtitle="After 10 minutes out of range"
+        subtitle="After 10 minutes"
         settingName="isRoomNoticeEnabled"
       />
       <SheetRow

@@ -106,16 +106,23 @@ describe('alarm sound', () => {
     await selectChoice(/^Alarm sound/, /^Siren/);
     await press('Done');
 
-    await press(/^Test alarm/);
+    await press('Play test alarm');
 
     expect(alarmOutput.soundingAlarm).toMatchObject({ sound: 'siren', shouldRaiseVolume: true });
+  });
+
+  it('stops a test early', async () => {
+    const { alarmOutput } = await renderSettings();
+    await press('Play test alarm');
+    await press('Stop test alarm');
+    expect(alarmOutput.soundingAlarm).toBeNull();
   });
 
   it('leaves the volume alone with the override off', async () => {
     const { alarmOutput } = await renderSettings();
     await act(async () => fireEvent(screen.getByRole('switch', { name: 'Volume override' }), 'valueChange', false));
 
-    await press(/^Test alarm/);
+    await press('Play test alarm');
 
     expect(alarmOutput.soundingAlarm).toMatchObject({ shouldRaiseVolume: false });
   });
