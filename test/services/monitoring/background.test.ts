@@ -89,6 +89,15 @@ describe('when JS timers never fire', () => {
     expect(getState()).toMatchObject({ status: 'noSignal', readings: { bpm: null } });
   });
 
+  it('records a gap that times out and ends between two status packets', async () => {
+    await advanceSeconds(0.4);
+    phone.mat.setStreamSilent('breath', true);
+    await advanceSeconds(2.2);
+    phone.mat.setStreamSilent('breath', false);
+    await advanceSeconds(2);
+    expect((await readTimeline()).map(([kind]) => kind)).toEqual(['asleep', 'matSilent', 'asleep']);
+  });
+
   it('attributes the gap to the link after a reconnection', async () => {
     phone.mat.setPower(false);
     await advanceSeconds(120);

@@ -23,6 +23,18 @@ describe('apnea', () => {
     expect(raisedAt - startAt - apneaSeconds * 1000).toBeLessThanOrEqual(250);
   });
 
+  it('is postponed by exactly the length of an outage', async () => {
+    await startMonitoring();
+    phone.mat.setBreathingRate(0);
+    await advanceSeconds(5);
+    phone.mat.setStreamSilent('breath', true);
+    await advanceSeconds(4);
+    phone.mat.setStreamSilent('breath', false);
+    const { startAt, raisedAt } = await advanceUntilAlarm('apnea');
+    expect(raisedAt - startAt).toBeGreaterThanOrEqual(24_000);
+    expect(raisedAt - startAt).toBeLessThanOrEqual(24_200);
+  });
+
   it('is armed from Start, before any breath', async () => {
     await launchApp();
     phone.mat.setBreathingRate(0);

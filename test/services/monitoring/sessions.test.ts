@@ -105,6 +105,15 @@ describe('off the mat', () => {
     expect(getState().isMonitoring).toBe(true);
   });
 
+  it('ends the session after 5 min even if the link drops meanwhile', async () => {
+    await advanceSeconds(200);
+    phone.mat.setPower(false);
+    await advanceSeconds(3);
+    phone.mat.setPower(true);
+    await advanceSeconds(99);
+    expect(await readSessionStates()).toEqual(['ended']);
+  });
+
   it('monitors a baby who is put back after 25 min, without a tap', async () => {
     await advanceSeconds(25 * 60);
     phone.mat.setPresence(true);
