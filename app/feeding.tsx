@@ -16,8 +16,7 @@ import { useFeeding } from '@/hooks/useFeeding';
 type OpenEditor = { kind: 'reminder'; reminder: FeedingReminder | null } | { kind: 'feed'; feed: FeedLog };
 
 export function FeedingScreen(): ReactNode {
-  const { now, reminders, nextReminder, recentFeeds, lastFeed, notificationPermission, hasSchedulingFailed } =
-    useFeeding();
+  const { now, reminders, nextReminder, recentFeeds, notificationPermission, hasSchedulingFailed } = useFeeding();
   const [editor, setEditor] = useState<OpenEditor | null>(null);
   const editReminder = (reminder: FeedingReminder | null): void => setEditor({ kind: 'reminder', reminder });
   const addReminder = (): void => editReminder(null);
@@ -34,7 +33,7 @@ export function FeedingScreen(): ReactNode {
       <Columns
         primary={
           <>
-            <FeedingOverview nextReminder={nextReminder} lastFeed={lastFeed} now={now} />
+            <FeedingOverview reminders={reminders} nextReminder={nextReminder} recentFeeds={recentFeeds} now={now} />
             <SectionHeader title="Reminders" />
             <ReminderList reminders={reminders} onAdd={addReminder} onEdit={editReminder} />
           </>

@@ -7,14 +7,13 @@ import type { FeedLog } from '@/domain/feeding/types';
 
 import { useNow } from './useNow';
 
-interface FeedingView {
+export interface FeedingView {
   now: number;
   /** Soonest first, with the disabled ones last. Null while unreadable. */
   reminders: UpcomingReminder[] | null;
   nextReminder: UpcomingReminder | null;
   /** Newest first. Null while unreadable. */
   recentFeeds: FeedLog[] | null;
-  lastFeed: FeedLog | null;
   hasSchedulingFailed: boolean;
   /** Undefined until the first check. */
   notificationPermission: PermissionStatus | undefined;
@@ -32,7 +31,6 @@ export function useFeeding(): FeedingView {
     reminders: sortedReminders,
     nextReminder: sortedReminders?.find(({ reminder }) => reminder.enabled) ?? null,
     recentFeeds,
-    lastFeed: recentFeeds?.[0] ?? null,
     hasSchedulingFailed,
     notificationPermission,
   };

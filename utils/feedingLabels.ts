@@ -12,7 +12,7 @@ const MAX_LISTED_TIME_COUNT = 4;
 /** "Every 3 h from 08:00 · next 11:00", "22:30" or "12:00, 17:00 · off". */
 export function formatReminderSummary({ reminder, nextAt }: UpcomingReminder, uses24HourClock: boolean): string {
   const formatTimeOfDay = (time: string): string => formatTime(convertTimeOfDayToDate(time, nextAt), uses24HourClock);
-  const status = reminder.enabled ? `next ${formatTime(nextAt, uses24HourClock)}` : 'off';
+  const status = reminder.enabled ? `next\u00a0${formatTime(nextAt, uses24HourClock)}` : 'off';
   if (reminder.type === 'interval') {
     return `Every ${formatMinutes(reminder.intervalHours * 60)} from ${formatTimeOfDay(reminder.startTime)} · ${status}`;
   }
@@ -31,9 +31,17 @@ export function formatComingDay(at: number, now: number): string {
   return isSameDay(at, now) ? 'Today' : 'Tomorrow';
 }
 
-/** "Last fed 41 min ago". */
-export function formatLastFeed(lastFeed: FeedLog | null, now: number): string {
-  if (lastFeed === null) return 'No recent feed logged';
-  const minuteCount = Math.floor(now / MINUTE_MS) - Math.floor(lastFeed.at / MINUTE_MS);
+/** "11:00", or why there is no time. `reminders` is sorted by next time, and null if unreadable. */
+export function formatNextFeed(reminders: readonly UpcomingReminder[] | null, uses24HourClock: boolean): string {
+  if (reminders === null) return 'Not available';
+  if (reminders.length === 0) return 'No reminder set';
+  return reminders[0].reminder.enabled ? formatTime(reminders[0].nextAt, uses24HourClock) : 'Reminders are off';
+}
+
+/** "Last fed 41 min ago". `recentFeeds` is newest first, and null if unreadable. */
+export function formatLastFeed(recentFeeds: readonly FeedLog[] | null, now: number): string {
+  if (recentFeeds === null) return 'Last feed not available';
+  if (recentFeeds.length === 0) return 'No recent feed logged';
+  const minuteCount = Math.floor(now / MINUTE_MS) - Math.floor(recentFeeds[0].at / MINUTE_MS);
   return minuteCount < 1 ? 'Last fed just now' : `Last fed ${formatMinutes(minuteCount)} ago`;
 }

@@ -4,39 +4,34 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
-import type { UpcomingReminder } from '@/domain/feeding/occurrences';
-import type { FeedLog } from '@/domain/feeding/types';
+import type { FeedingView } from '@/hooks/useFeeding';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
-import { formatLastFeed, formatTimeUntil } from '@/utils/feedingLabels';
+import { formatLastFeed, formatNextFeed, formatTimeUntil } from '@/utils/feedingLabels';
 
 import { LogFeedButton } from './LogFeedButton';
 
-interface FeedingOverviewProps {
-  nextReminder: UpcomingReminder | null;
-  lastFeed: FeedLog | null;
-  now: number;
-}
+type FeedingOverviewProps = Pick<FeedingView, 'reminders' | 'nextReminder' | 'recentFeeds' | 'now'>;
 
-export function FeedingOverview({ nextReminder, lastFeed, now }: FeedingOverviewProps): ReactNode {
-  const { formatTime } = useTimeFormat();
+export function FeedingOverview({ reminders, nextReminder, recentFeeds, now }: FeedingOverviewProps): ReactNode {
+  const { uses24HourClock } = useTimeFormat();
   return (
     <Card tone="feeding">
       <View accessible style={styles.summary}>
         <AppText variant="overline" color="feeding">
           Next feed
         </AppText>
-        {nextReminder ? (
-          <View style={styles.time}>
-            <AppText variant="largeTitle">{formatTime(nextReminder.nextAt)}</AppText>
+        <View style={styles.time}>
+          <AppText variant={nextReminder ? 'largeTitle' : 'title'}>
+            {formatNextFeed(reminders, uses24HourClock)}
+          </AppText>
+          {nextReminder && (
             <AppText variant="label" color="textBody">
               {formatTimeUntil(nextReminder.nextAt, now)}
             </AppText>
-          </View>
-        ) : (
-          <AppText variant="title">No reminder set</AppText>
-        )}
+          )}
+        </View>
         <AppText variant="footnote" color="textBody">
-          {formatLastFeed(lastFeed, now)}
+          {formatLastFeed(recentFeeds, now)}
         </AppText>
       </View>
       <LogFeedButton />

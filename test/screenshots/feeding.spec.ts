@@ -25,9 +25,11 @@ test('feeding with history', async ({ page }) => {
   await press(page, /^Solids/);
   await capture(page, 'feeding-reminder-fixed');
   for (let count = 2; count <= 12; count += 1) await press(page, 'Add a time');
-  await capture(page, 'feeding-reminder-full', () =>
-    page.getByText('Remind me').evaluate((row) => row.scrollIntoView()),
-  );
+  await capture(page, 'feeding-reminder-full', async () => {
+    await page.mouse.move((page.viewportSize()?.width ?? 0) / 2, 300);
+    await page.mouse.wheel(0, 2000);
+    await page.waitForTimeout(300);
+  });
   await press(page, 'Save');
 
   await press(page, /^Feed at/);
@@ -47,31 +49,28 @@ test('feeding when empty or failing', async ({ page }) => {
   await capture(page, 'feeding-error');
 });
 
-test.describe('on a 12-hour clock', () => {
-  test.use({ locale: 'en-US' });
-
-  test('feeding with long text and denied notifications', async ({ page }) => {
-    await openApp(page, { now: NOW, babyName: 'Alexandria-Josephine Wolfeschl' });
-    await page.evaluate(async () => {
-      const { feeding, preflight } = lulltide.services;
-      lulltide.adapters.notifier.setPermission('denied');
-      await preflight.check();
-      await feeding.saveReminder({
-        id: 'long',
-        label: 'Top-up bottle with the vitamin D drops',
-        enabled: true,
-        type: 'interval',
-        intervalHours: 2.5,
-        startTime: '10:30',
-      });
-      await feeding.saveFeed({
-        id: 'long',
-        at: Date.now(),
-        note: 'Left side for 15 minutes, fell asleep, then 60 ml from the bottle. Brought a little back up after.',
-      });
+test('feeding with long text, denied notifications and a 12-hour clock', async ({ page }) => {
+  await openApp(page, { now: NOW, babyName: 'Alexandria-Josephine Wolfeschl' });
+  await page.evaluate(async () => {
+    const { feeding, preflight } = lulltide.services;
+    lulltide.adapters.deviceControl.locale.uses24HourClock = false;
+    lulltide.adapters.notifier.setPermission('denied');
+    await preflight.check();
+    await feeding.saveReminder({
+      id: 'long',
+      label: 'Top-up bottle with the vitamin D drops',
+      enabled: true,
+      type: 'interval',
+      intervalHours: 2.5,
+      startTime: '10:30',
     });
-    await openTab(page, 'Feeding');
-    await capture(page, 'feeding-denied');
-    await capture(page, 'feeding-long-text', () => page.getByText(/^Left side/).scrollIntoViewIfNeeded());
+    await feeding.saveFeed({
+      id: 'long',
+      at: Date.now(),
+      note: 'Left side for 15 minutes, fell asleep, then 60 ml from the bottle. Brought a little back up after.',
+    });
   });
+  await openTab(page, 'Feeding');
+  await capture(page, 'feeding-denied');
+  await capture(page, 'feeding-long-text', () => page.getByText(/^Left side/).scrollIntoViewIfNeeded());
 });

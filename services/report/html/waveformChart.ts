@@ -1,6 +1,6 @@
 import { clipRange } from '@/domain/report/period';
 import type { BreathEvent, EventWaveform } from '@/domain/sleep/types';
-import { SAMPLE_INTERVAL_MS } from '@/domain/sleep/waveform';
+import { getWaveformValueRange, SAMPLE_INTERVAL_MS } from '@/domain/sleep/waveform';
 import { SECOND_MS } from '@/domain/time';
 
 import { markup, type Markup } from './markup';
@@ -9,16 +9,13 @@ import { CHART_WIDTH, createScale, renderChart, renderLabel, renderRule, renderS
 const PLOT_HEIGHT = 36;
 const LABEL_Y = PLOT_HEIGHT + 9;
 const LINE_WIDTH = 0.7;
-const MIN_SCALE_COUNTS = 1000;
 
 /**
  * Draws every sample on a grid whose unit is one sample interval. Each step is then two small integers, which keeps a
  * month of traces small enough for the phone's print engine.
  */
 function renderTrace(waveform: EventWaveform): Markup {
-  const samples = waveform.runs.flatMap((run) => run.samples);
-  const margin = Math.max(0, MIN_SCALE_COUNTS - (Math.max(...samples) - Math.min(...samples))) / 2;
-  const [min, max] = [Math.min(...samples) - margin, Math.max(...samples) + margin];
+  const { min, max } = getWaveformValueRange(waveform);
   const unitSize = (CHART_WIDTH * SAMPLE_INTERVAL_MS) / (waveform.endAt - waveform.startAt);
   const unitsPerCount = PLOT_HEIGHT / unitSize / (max - min);
 
