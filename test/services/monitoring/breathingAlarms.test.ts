@@ -1,6 +1,7 @@
 import {
   acknowledge,
   advanceSeconds,
+  advanceUntilAlarm,
   findAlarm,
   getShownAlarmType,
   getSoundingTitle,
