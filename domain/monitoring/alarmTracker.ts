@@ -5,8 +5,8 @@ import { SECOND_MS } from '@/domain/time';
 import { ALARM_RULES, compareAlarms, getSoundingAlarm } from './alarmRules';
 import type { Alarm, BatterySource } from './types';
 
-export const REALARM_DELAY_MS = 60 * SECOND_MS;
-export const ACKNOWLEDGE_GUARD_MS = SECOND_MS;
+const REALARM_DELAY_MS = 60 * SECOND_MS;
+const ACKNOWLEDGE_GUARD_MS = SECOND_MS;
 
 /** What an alarm is raised for. Each condition has at most one alarm at a time. */
 export type Condition = Exclude<EventType, 'battery'> | `${BatterySource}Battery`;

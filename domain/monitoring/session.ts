@@ -7,8 +7,8 @@ import type { SignalState } from './signalTracker';
 import type { SegmentStart, SessionEnd } from './types';
 import { createWakeTracker, type WakeState, type WakeTracker } from './wakeTracker';
 
-export const OFF_MAT_TIMEOUT_MS = 5 * MINUTE_MS;
-export const NO_SIGNAL_TIMEOUT_MS = 10 * MINUTE_MS;
+const OFF_MAT_TIMEOUT_MS = 5 * MINUTE_MS;
+const NO_SIGNAL_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** A gap keeps the most specific cause that is seen during it. */
 const CAUSE_SPECIFICITY: Record<SignalLossCause, number> = {

@@ -3,7 +3,7 @@ import type { SignalLossCause } from '@/domain/sleep/types';
 import { SECOND_MS } from '@/domain/time';
 
 export const BREATH_TIMEOUT_MS = 2 * SECOND_MS;
-export const STATUS_TIMEOUT_MS = 3 * SECOND_MS;
+const STATUS_TIMEOUT_MS = 3 * SECOND_MS;
 export const DISCONNECT_DELAY_MS = 5 * SECOND_MS;
 
 /** Fewer consecutive samples do not restart the disconnect delay, so that stray packets cannot postpone the alarm. */

@@ -15,7 +15,7 @@ import { createAlarmNotifications } from './alarmNotifications';
 import { createScheduledAlarms } from './scheduledAlarms';
 import type { AlarmService, AlarmTestState } from './types';
 
-export const TEST_DURATION_MS = 5 * SECOND_MS;
+const TEST_DURATION_MS = 5 * SECOND_MS;
 
 interface Dependencies {
   alarmOutput: AlarmOutput;

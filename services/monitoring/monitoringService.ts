@@ -10,7 +10,7 @@ import { checkpointCollection, type Checkpoint } from './monitoringRepository';
 import { startMonitoringRun, type MonitoringRun, type RunDependencies } from './monitoringRun';
 import type { MonitoringService, MonitoringState } from './types';
 
-export const RESUME_TIMEOUT_MS = 10 * MINUTE_MS;
+const RESUME_TIMEOUT_MS = 10 * MINUTE_MS;
 
 const IDLE_STATE: MonitoringState = {
   isMonitoring: false,
