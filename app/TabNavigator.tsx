@@ -2,6 +2,7 @@ import { BottomTabBar, createBottomTabNavigator, type BottomTabBarProps } from '
 import type { ComponentType, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FEED_ICON } from '@/components/feeding/icons';
 import { MonitoringStrip } from '@/components/monitor/MonitoringStrip';
 import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/layout';
@@ -23,7 +24,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const TABS: { name: keyof TabRoutes; title: string; icon: string; component: ComponentType }[] = [
   { name: 'Monitor', title: 'Monitor', icon: 'wave-square', component: MonitorTab },
   { name: 'SleepLog', title: 'Sleep Log', icon: 'moon', component: SleepLogScreen },
-  { name: 'Feeding', title: 'Feeding', icon: 'bottle-water', component: FeedingScreen },
+  { name: 'Feeding', title: 'Feeding', icon: FEED_ICON, component: FeedingScreen },
   { name: 'Audio', title: 'Audio', icon: 'music', component: AudioScreen },
   { name: 'Settings', title: 'Settings', icon: 'gear', component: SettingsScreen },
 ];
