@@ -19,9 +19,22 @@ import type { Collection } from '@/services/storage/collection';
 const segmentTupleSchema = z.tuple([z.number(), sleepSegmentSchema.shape.kind, sleepSegmentSchema.shape.cause]);
 type SegmentTuple = z.infer<typeof segmentTupleSchema>;
 
-/** Whole seconds since the session's start, bpm, soundDb and tempC. */
-const trendTupleSchema = z.tuple([z.number(), z.number().nullable(), z.number(), z.number()]);
-type TrendTuple = z.infer<typeof trendTupleSchema>;
+/** `offsetSec` is in whole seconds since the session's start. */
+type TrendTuple = [offsetSec: number, bpm: number | null, soundDb: number, tempC: number];
+
+function isTrendTuple(value: unknown): value is TrendTuple {
+  return (
+    Array.isArray(value) &&
+    value.length === 4 &&
+    typeof value[0] === 'number' &&
+    (value[1] === null || typeof value[1] === 'number') &&
+    typeof value[2] === 'number' &&
+    typeof value[3] === 'number'
+  );
+}
+
+// Three years have a million trend points, and `z.tuple` is many times slower than a type guard.
+const trendSchema = z.custom<TrendTuple[]>((value) => Array.isArray(value) && value.every(isTrendTuple));
 
 /** Partitions: `open` and one per UTC month, each with a `.spare` partition (see sessionListRepository.ts). */
 export const sessionsCollection: Collection<SleepSession[]> = { name: 'sessions', schema: z.array(sleepSessionSchema) };
@@ -30,7 +43,7 @@ export const segmentsCollection: Collection<SegmentTuple[]> = { name: 'segments'
 /** One partition per session id. */
 export const eventsCollection: Collection<BreathEvent[]> = { name: 'events', schema: z.array(breathEventSchema) };
 /** One partition per session id. */
-export const trendCollection: Collection<TrendTuple[]> = { name: 'trend', schema: z.array(trendTupleSchema) };
+export const trendCollection: Collection<TrendTuple[]> = { name: 'trend', schema: trendSchema };
 /** One partition per event id. */
 export const waveformsCollection: Collection<EventWaveform> = { name: 'waveforms', schema: eventWaveformSchema };
 

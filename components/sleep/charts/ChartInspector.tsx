@@ -12,6 +12,8 @@ import { clampValue, findNearestIndex } from './geometry';
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 // A screen reader crosses a longer series in this many steps.
 const MAX_STEP_COUNT = 40;
+// A longer movement is a scroll.
+const MAX_TAP_DISTANCE = 12;
 const TOOLTIP_TIMEOUT_MS = 4000;
 
 interface ChartInspectorProps<Entry> {
@@ -70,6 +72,7 @@ export function ChartInspector<Entry extends { position: number }>({
   }
 
   const tapGesture = Gesture.Tap()
+    .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
     .onStart(({ x }) => selectEntry(findNearestIndex(entries, x / width)));
 
