@@ -4,7 +4,7 @@ import { getOccurrences } from './occurrences';
 import type { FeedingReminder } from './types';
 
 /** iOS keeps 64 pending notifications per app. The remainder is reserved for alarms and the watchdog. */
-export const MAX_PENDING_COUNT = 50;
+const MAX_PENDING_COUNT = 50;
 
 const HORIZON_MS = 48 * HOUR_MS;
 /** Android can deliver a notification late, and cancelling it in that time would lose it. */

@@ -74,7 +74,6 @@ export const reminderFormSchema = z.preprocess(
   (values: ReminderFormValues) => values,
   z.discriminatedUnion('type', [intervalRuleSchema.extend(detailsShape), fixedRuleSchema.extend(detailsShape)]),
 );
-export type ReminderDetails = z.output<typeof reminderFormSchema>;
 
 const DEFAULT_VALUES: ReminderFormValues = {
   label: '',

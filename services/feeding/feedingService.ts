@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceControl } from '@/adapters/deviceControl/types';
 import type { Notifier } from '@/adapters/notifier/types';
 import { feedLogSchema, reminderSchema, type FeedingReminder, type FeedLog } from '@/domain/feeding/types';
+import { createSerialQueue } from '@/domain/serialQueue';
 import { HOUR_MS } from '@/domain/time';
 import { getMonthPartition } from '@/services/storage/monthPartitions';
 import type { StorageService } from '@/services/storage/storageService';
@@ -53,8 +54,8 @@ function sortNewestFirst(feeds: FeedLog[]): FeedLog[] {
 export function createFeedingService({ storage, notifier, deviceControl }: FeedingDependencies): FeedingService {
   const store = createStore<FeedingState>(() => ({ reminders: null, recentFeeds: null, hasSchedulingFailed: false }));
   const scheduler = createReminderScheduler(notifier);
+  const enqueue = createSerialQueue();
   let rescheduleTimer: ReturnType<typeof setTimeout> | undefined;
-  let lastFeedChange: Promise<unknown> = Promise.resolve();
 
   async function rescheduleReminders(): Promise<void> {
     const { reminders } = store.getState();
@@ -92,9 +93,7 @@ export function createFeedingService({ storage, notifier, deviceControl }: Feedi
 
   /** Each change reads a month and writes it back, so changes run one at a time. */
   function enqueueFeedChange(feedId: string, nextFeed: FeedLog | null): Promise<void> {
-    const change = lastFeedChange.then(() => replaceFeed(feedId, nextFeed));
-    lastFeedChange = change.catch(() => undefined);
-    return change;
+    return enqueue('feeds', () => replaceFeed(feedId, nextFeed));
   }
 
   deviceControl.onForegroundChange((isForeground) => {

@@ -24,7 +24,9 @@ test('feeding with history', async ({ page }) => {
 
   await press(page, /^Solids/);
   await capture(page, 'feeding-reminder-fixed');
-  for (let count = 2; count <= 12; count += 1) await press(page, 'Add a time');
+  // A click would scroll the button into view, and in a browser that also shifts the sheet.
+  for (let count = 2; count <= 12; count += 1)
+    await page.getByRole('button', { name: 'Add a time' }).dispatchEvent('click');
   await capture(page, 'feeding-reminder-full', async () => {
     await page.mouse.move((page.viewportSize()?.width ?? 0) / 2, 300);
     await page.mouse.wheel(0, 2000);

@@ -33,22 +33,24 @@ function renderStoredWaveform(alarm: BreathEvent, readWaveform: WaveformReader):
   );
 }
 
+function explainNoAlarms({ period, isComplete }: Report): string {
+  if (!isComplete) return 'The data that could be read has no breathing alarm.';
+  return period.watchedMs > 0
+    ? 'No breathing alarm was recorded in the time that was watched.'
+    : 'No time was watched, so no alarm could be recorded.';
+}
+
 /** Reads and draws one waveform at a time, so that packets from the mat are handled in between. */
 export async function renderAlarmsSection(
-  { period }: Report,
+  report: Report,
   reportFormat: ReportFormat,
   readWaveform: WaveformReader,
 ): Promise<Markup> {
-  if (period.breathingAlarms.length === 0) {
-    const text =
-      period.watchedMs > 0
-        ? 'No breathing alarm was recorded in the time that was watched.'
-        : 'No time was watched, so no alarm could be recorded.';
-    return renderSection(TITLE, markup`<p>${text}</p>`);
-  }
+  const alarms = report.period.breathingAlarms;
+  if (alarms.length === 0) return renderSection(TITLE, markup`<p>${explainNoAlarms(report)}</p>`);
 
   const articles: Markup[] = [];
-  for (const [index, alarm] of period.breathingAlarms.entries()) {
+  for (const [index, alarm] of alarms.entries()) {
     const heading = `${index + 1}. ${EVENT_LABELS[alarm.type]} · ${formatDayAndTime(alarm.raisedAt, reportFormat)}`;
     const chart = await renderStoredWaveform(alarm, readWaveform);
     articles.push(markup`<article class="alarm whole">

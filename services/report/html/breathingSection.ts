@@ -1,6 +1,6 @@
 import { eachHourOfInterval, format } from 'date-fns';
 
-import type { Report } from '@/domain/report/types';
+import type { LimitsPeriod, Report } from '@/domain/report/types';
 import { getDayRange } from '@/domain/sleep/days';
 import { getTrendRuns, getTrendValues } from '@/domain/sleep/trend';
 import { formatTime } from '@/utils/format';
@@ -32,7 +32,7 @@ function createBpmAxis({ limitsPeriods }: Report, values: number[]): { scaleY: S
   return { scaleY, grid };
 }
 
-function renderLimits({ limitsPeriods }: Report, scaleX: Scale, scaleY: Scale): Content {
+function renderLimits(limitsPeriods: readonly LimitsPeriod[], scaleX: Scale, scaleY: Scale): Content {
   return limitsPeriods.map(({ startAt, endAt, limits }) =>
     [limits.slowBpm, limits.fastBpm].map((bpm) =>
       renderRule('limit', [scaleX(startAt), scaleY(bpm)], [scaleX(endAt), scaleY(bpm)]),
@@ -56,7 +56,7 @@ function renderSessionChart(report: Report, { uses24HourClock }: ReportFormat): 
   return [
     renderChart('Breathing rate over the session', labelY + 2, [
       grid,
-      renderLimits(report, scaleX, scaleY),
+      renderLimits(report.limitsPeriods, scaleX, scaleY),
       renderRuns(getTrendRuns(period.trendPoints, 'bpm', period.gaps), scaleX, scaleY),
       period.breathingAlarms.map(({ raisedAt }) => markup`<path d="M${scaleX(raisedAt)} ${PLOT.top}l-3.5-7h7z"/>`),
       markup`<g transform="translate(0 ${PLOT.bottom + 4})">${renderSegments(period.segments, period, scaleX)}</g>`,
@@ -82,6 +82,11 @@ function renderDaysChart(report: Report): Content {
     days.map(({ usualBpm }) => usualBpm?.high ?? 0),
   );
   const labelY = PLOT.bottom + LABEL_HEIGHT;
+  const wholeDayLimits = report.limitsPeriods.map(({ startAt, endAt, limits }) => ({
+    limits,
+    startAt: getDayRange(startAt).startAt,
+    endAt: getDayRange(endAt - 1).endAt,
+  }));
   const columns = days.map(({ startAt, usualBpm }) => {
     const x = scaleX((startAt + getDayRange(startAt).endAt) / 2);
     return [
@@ -92,7 +97,11 @@ function renderDaysChart(report: Report): Content {
   });
 
   return [
-    renderChart('Usual breathing rate on each day', labelY + 2, [grid, renderLimits(report, scaleX, scaleY), columns]),
+    renderChart('Usual breathing rate on each day', labelY + 2, [
+      grid,
+      renderLimits(wholeDayLimits, scaleX, scaleY),
+      columns,
+    ]),
     renderNote(
       'Breaths per minute. Each bar is a day’s usual range and its dot is the median. Dashed lines are the alarm limits.',
     ),
