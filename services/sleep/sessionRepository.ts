@@ -1,3 +1,4 @@
+import { createSerialQueue } from '@/domain/serialQueue';
 import { applyEventChanges, isBreathingAlarm, type EventChanges } from '@/domain/sleep/events';
 import { getSessionRange, isSessionInRange } from '@/domain/sleep/session';
 import type { BreathEvent, EventWaveform, SessionRecord, SleepSession, TimeRange } from '@/domain/sleep/types';
@@ -41,12 +42,10 @@ export function createSessionRepository(storage: StorageService): SessionReposit
   const lists = createSessionListRepository(storage);
   /** Sessions that are not yet saved in their months. Held here too, in case the open list cannot be written. */
   const openSessions = new Map<string, SleepSession>();
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const enqueue = createSerialQueue();
 
   function runInOrder<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => undefined);
-    return result;
+    return enqueue('sessions', operation);
   }
 
   /** A session whose month cannot be saved stays open, and the next call tries again. */

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { eventNoteSchema, isBreathingAlarm } from '@/domain/sleep/events';
-import type { EventWaveform, SessionRecord } from '@/domain/sleep/types';
+import type { EventWaveform, SessionRecord, SleepSession } from '@/domain/sleep/types';
 import type { SettingsService } from '@/services/settings/settingsService';
 import type { StorageService } from '@/services/storage/storageService';
 
@@ -33,12 +33,17 @@ export function createSleepService({ storage, settings }: Dependencies): SleepSe
     store.setState(({ revision }) => ({ ...changes, revision: revision + 1 }));
   }
 
-  async function readSession({ sessionId, startAt }: SessionReference): Promise<SessionDetail | null> {
+  async function readSessionDetail(session: SleepSession): Promise<SessionDetail> {
     const recording = getActiveRecording();
-    if (recording?.sessionId === sessionId) return { ...recording.getRecord(), isComplete: true };
+    return recording?.sessionId === session.id
+      ? { ...recording.getRecord(), isComplete: true }
+      : repository.readDetail(session);
+  }
+
+  async function readSession({ sessionId, startAt }: SessionReference): Promise<SessionDetail | null> {
     const { sessions } = await repository.readSessions({ startAt, endAt: startAt + 1 });
     const session = sessions.find(({ id }) => id === sessionId);
-    return session ? repository.readDetail(session) : null;
+    return session ? readSessionDetail(session) : null;
   }
 
   async function readWaveforms({ events }: SessionRecord): Promise<Map<string, EventWaveform>> {
@@ -55,6 +60,7 @@ export function createSleepService({ storage, settings }: Dependencies): SleepSe
     ...recorder,
     store,
     readSession,
+    readSessionDetail,
     readSessions: repository.readSessions,
     readWaveform: repository.readWaveform,
 

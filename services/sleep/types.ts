@@ -72,6 +72,8 @@ export interface SleepService extends SessionRecorder {
   readSessions(range: TimeRange): Promise<SessionList>;
   /** Resolves with null if no readable month lists the session. Never rejects. */
   readSession(reference: SessionReference): Promise<SessionDetail | null>;
+  /** Reads the children of a session from `readSessions`, without reading its month again. Never rejects. */
+  readSessionDetail(session: SleepSession): Promise<SessionDetail>;
   /** Resolves with null if the event has no waveform. Rejects if it is unreadable. */
   readWaveform(eventId: string): Promise<EventWaveform | null>;
   /** Rejects if `note` is longer than `MAX_NOTE_LENGTH` or the session's events are unreadable. */

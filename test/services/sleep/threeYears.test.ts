@@ -31,7 +31,7 @@ test('every session reads back with children that give its stored totals', async
   const { sessions } = await sleep.readSessions(WHOLE_HISTORY);
   let waveformCount = 0;
   for (const session of sessions) {
-    const detail = await sleep.readSession({ sessionId: session.id, startAt: session.startAt });
+    const detail = await sleep.readSessionDetail(session);
     expect(createSessionRecord(session, detail).session).toEqual(session);
     const waveforms = await Promise.all(detail.events.filter(isBreathingAlarm).map(({ id }) => sleep.readWaveform(id)));
     waveformCount += waveforms.filter(Boolean).length;
