@@ -4,7 +4,7 @@ import { createEmitter } from '@/domain/emitter';
 import { createTimedQueue } from './timedQueue';
 
 /** A request whose `at` is its delivery time. */
-export type StoredNotification = NotificationRequest & { at: number };
+type StoredNotification = NotificationRequest & { at: number };
 
 export interface BrowserNotifier extends Notifier {
   permission: PermissionStatus;

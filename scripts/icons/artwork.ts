@@ -22,7 +22,7 @@ const WAVELENGTH = 40;
 const NIGHT_SKY = ['#1b2555', '#08739a'];
 const MOONLIGHT = ['#fff8e7', '#f9dc9c'];
 
-export interface MarkColors {
+interface MarkColors {
   moon: string;
   wave: string;
 }
