@@ -4,7 +4,7 @@ import { BackupError } from './backupError';
 
 // A backup is JSON Lines: a header, one `[key, value]` entry per stored value, and a footer. See docs/backup.md.
 
-export const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 200;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 

@@ -54,6 +54,11 @@ describe('shareBackup', () => {
     expect(phone.fileAccess.sharedFiles).toEqual([]);
   });
 
+  it('rejects instead of making a file that is over the size limit', async () => {
+    phone.storage.read = async () => Array(1000).fill('x'.repeat(1000));
+    await expect(phone.backup.shareBackup()).rejects.toMatchObject({ code: 'tooLarge' });
+  });
+
   it('records the count of unreadable values when asked to omit them', async () => {
     corruptStoredValue(phone, 'trend/');
     await phone.backup.shareBackup({ shouldOmitUnreadable: true });
