@@ -22,7 +22,7 @@ export interface ReportService {
 
 interface ReportDependencies {
   settings: SettingsService;
-  sleep: Pick<SleepService, 'readSessions' | 'readSession' | 'readWaveform'>;
+  sleep: Pick<SleepService, 'readSessions' | 'readSession' | 'readSessionDetail' | 'readWaveform'>;
   feeding: Pick<FeedingService, 'getFeeds'>;
   fileAccess: Pick<FileAccess, 'sharePdf'>;
   deviceControl: Pick<DeviceControl, 'getLocale'>;
@@ -83,15 +83,11 @@ export function createReportService({
       // A range excludes its end, so this one includes the current millisecond.
       const range = { startAt: getDayRange(now, dayCount).startAt, endAt: now + 1 };
       const { sessions, isComplete } = await sleep.readSessions(range);
-      const results = await Promise.all(
-        sessions.map(({ id, startAt }) => sleep.readSession({ sessionId: id, startAt })),
-      );
-      const records = results.filter((record) => record !== null);
       await shareReport({
         scope: 'days',
         range,
-        records,
-        hasEverySession: isComplete && records.length === sessions.length,
+        records: await Promise.all(sessions.map(sleep.readSessionDetail)),
+        hasEverySession: isComplete,
         fileNameSuffix: `${format(now, 'yyyy-MM-dd')}-${dayCount}-days`,
       });
     },
