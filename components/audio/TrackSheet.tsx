@@ -28,20 +28,34 @@ export function TrackSheet({ track, onClose }: { track: Track; onClose: () => vo
       onClose={onClose}
     >
       <ListGroup>
-        <ListRow icon="arrow-up" title="Move up" isDisabled={index === 0} onPress={() => moveTrack(track, -1)} />
         <ListRow
+          hasChevron={false}
+          icon="arrow-up"
+          title="Move up"
+          isDisabled={index === 0}
+          onPress={() => moveTrack(track, -1)}
+        />
+        <ListRow
+          hasChevron={false}
           icon="arrow-down"
           title="Move down"
           isDisabled={index === queue.length - 1}
           onPress={() => moveTrack(track, 1)}
         />
         <ListRow
+          hasChevron={false}
           icon="minus"
           title="Remove from queue"
           subtitle="It stays in your library"
           onPress={() => closeAndRun(removeFromQueue)}
         />
-        <ListRow icon="trash" tone="danger" title="Delete track" onPress={() => closeAndRun(deleteTrack)} />
+        <ListRow
+          hasChevron={false}
+          icon="trash"
+          tone="danger"
+          title="Delete track"
+          onPress={() => closeAndRun(deleteTrack)}
+        />
       </ListGroup>
     </Sheet>
   );

@@ -22,6 +22,8 @@ interface ListRowProps {
   /** Makes the row one option of a single choice. */
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** False for a row that acts at once instead of opening something. */
+  hasChevron?: boolean;
 }
 
 export function ListRow({
@@ -34,6 +36,7 @@ export function ListRow({
   onPress,
   isSelected,
   isDisabled,
+  hasChevron = true,
 }: ListRowProps): ReactNode {
   const isOption = isSelected !== undefined;
   const label = [title, value, subtitle].filter(Boolean).join(', ');
@@ -56,7 +59,7 @@ export function ListRow({
         </AppText>
       )}
       {isSelected && <Icon name="check" color="tint" />}
-      {onPress && !accessory && !isOption && <Icon name="chevron-right" size="sm" />}
+      {onPress && hasChevron && !accessory && !isOption && <Icon name="chevron-right" size="sm" />}
     </>
   );
 

@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NARROW_CONTENT_MAX_WIDTH, SPACING, WIDE_CONTENT_MAX_WIDTH } from '@/constants/layout';
@@ -21,7 +22,6 @@ interface ScreenProps extends ScreenHeaderProps {
   /** Keeps a single column readable on a tablet. */
   isNarrow?: boolean;
   scrollViewRef?: Ref<ScrollView>;
-  onScroll?: ScrollViewProps['onScroll'];
   children: ReactNode;
 }
 
@@ -33,7 +33,6 @@ export function Screen({
   footer,
   isNarrow,
   scrollViewRef,
-  onScroll,
   children,
   ...headerProps
 }: ScreenProps): ReactNode {
@@ -52,9 +51,8 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" enabled={!isAboveTabBar} style={styles.screen}>
       <View style={[styles.screen, safeAreaStyle]}>
         <ScreenHeader {...headerProps} />
-        <ScrollView
+        <Animated.ScrollView
           ref={scrollViewRef}
-          onScroll={onScroll}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[columnStyle, styles.content]}
         >
@@ -71,7 +69,7 @@ export function Screen({
           )}
           <StorageBanner />
           {children}
-        </ScrollView>
+        </Animated.ScrollView>
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

@@ -1,3 +1,8 @@
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+
+// Under Jest no view is native, so Reanimated warns of each animated ref.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
 jest.mock('@gorhom/bottom-sheet', () => {
   const { createElement, Fragment } = jest.requireActual('react');
   return {
