@@ -5,7 +5,7 @@ import { ALARM_TYPES, sumEventCount } from '@/domain/sleep/events';
 import type { GapCause } from '@/domain/sleep/gaps';
 import { getSessionNight } from '@/domain/sleep/night';
 import type { ScoreDeduction } from '@/domain/sleep/qualityScore';
-import type { BreathEvent, SegmentKind, SleepSession, TimeRange } from '@/domain/sleep/types';
+import type { BreathEvent, EventType, SegmentKind, SleepSession, TimeRange } from '@/domain/sleep/types';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { EVENT_LABELS } from './eventLabels';
@@ -48,12 +48,18 @@ function formatAwakenings(count: number): string {
   return count === 2 ? 'Woke twice' : `Woke ${count} times`;
 }
 
+function formatAlarmCount(type: EventType, count: number): string {
+  if (type === 'disconnect') return formatCount(count, 'disconnection');
+  if (type === 'battery') return formatCount(count, 'battery alarm');
+  return `${count} ${EVENT_LABELS[type].toLowerCase()}`;
+}
+
 /** "Woke twice · 1 slow breathing", or "No events". */
 export function formatEventSummary(sessions: readonly SleepSession[]): string {
   const awakeningCount = sessions.reduce((sum, session) => sum + session.awakenings, 0);
   const alarmParts = ALARM_TYPES.map((type) => ({ type, count: sumEventCount(sessions, type) }))
     .filter(({ count }) => count > 0)
-    .map(({ type, count }) => `${count} ${EVENT_LABELS[type].toLowerCase()}`);
+    .map(({ type, count }) => formatAlarmCount(type, count));
   const parts = awakeningCount > 0 ? [formatAwakenings(awakeningCount), ...alarmParts] : alarmParts;
   return parts.length === 0 ? 'No events' : parts.join(' · ');
 }

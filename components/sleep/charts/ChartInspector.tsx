@@ -116,7 +116,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     top: -SPACING.xs,
     bottom: 0,
     width: 1,
-    backgroundColor: colors.textStrong,
+    backgroundColor: colors.tones.sleep.text,
     pointerEvents: 'none',
   },
   tooltipRow: { position: 'absolute', bottom: '100%', left: 0, right: 0, flexDirection: 'row', pointerEvents: 'none' },
@@ -125,7 +125,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sm,
-    backgroundColor: colors.textStrong,
+    backgroundColor: colors.tones.sleep.text,
     boxShadow: RAISED_SHADOW,
   },
 }));

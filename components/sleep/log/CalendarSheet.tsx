@@ -24,7 +24,7 @@ function formatDateKey(at: number): string {
 
 function createCalendarTheme(colors: Palette): CalendarProps['theme'] {
   return {
-    calendarBackground: colors.card,
+    calendarBackground: 'transparent',
     monthTextColor: colors.textStrong,
     textSectionTitleColor: colors.textSecondary,
     weekVerticalMargin: 0,
@@ -64,7 +64,7 @@ export function CalendarSheet({ selectedDayAt, now, onSelectDay, onClose }: Cale
   return (
     <Sheet
       title="Choose a day"
-      subtitle="A dot marks a day with sleep recorded."
+      subtitle="Dots mark recorded days."
       onClose={onClose}
       footer={<Button label="Today" variant="outline" onPress={() => selectDay(now)} />}
     >

@@ -56,7 +56,7 @@ export function PeriodCard({ history: { days, sessions }, selectedDay, now, onSe
         <StatTile
           isOutlined
           icon="star"
-          label="Longest sleep"
+          label="Best stretch"
           value={formatOptionalMinutes(getLongestSpanMinutes(sessions))}
         />
       </EqualRow>

@@ -45,7 +45,7 @@ export function EventNoteSheet({ sessionId, event, onClose }: EventNoteSheetProp
         control={control}
         name="note"
         label="Note"
-        hint={`Shown in the doctor’s report. Up to ${MAX_NOTE_LENGTH} characters.`}
+        hint={`Up to ${MAX_NOTE_LENGTH} characters.`}
         placeholder="What did you see?"
         multiline
       />
