@@ -42,6 +42,9 @@ export function getSessionRange(session: SleepSession): TimeRange {
 }
 
 /** A session without duration is in the range that contains its start. */
-export function isSessionInRange(session: SleepSession, range: TimeRange): boolean {
+export function isSessionInRange(
+  session: Pick<SleepSession, 'startAt' | 'recordedUntilAt'>,
+  range: TimeRange,
+): boolean {
   return session.startAt < range.endAt && (session.recordedUntilAt > range.startAt || session.startAt >= range.startAt);
 }

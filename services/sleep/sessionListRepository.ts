@@ -1,7 +1,8 @@
-import type { SleepSession } from '@/domain/sleep/types';
+import type { SleepSession, TimeRange } from '@/domain/sleep/types';
+import type { Collection } from '@/services/storage/collection';
 import type { StorageService } from '@/services/storage/storageService';
 
-import { sessionsCollection } from './sleepRepository';
+import { createSessionsInRangeCollection, sessionsCollection } from './sleepRepository';
 import type { SessionList } from './types';
 
 /**
@@ -9,7 +10,8 @@ import type { SessionList } from './types';
  * while the primary key is unreadable. A list is the union of the two. Callers run one change at a time.
  */
 export interface SessionListRepository {
-  readLists(partitions: readonly string[]): Promise<SessionList>;
+  /** With `range`, only the sessions that overlap it. */
+  readLists(partitions: readonly string[], range?: TimeRange): Promise<SessionList>;
   /** Adds the session or replaces the one with its id. Resolves with whether the list is saved yet. */
   putSession(partition: string, session: SleepSession): Promise<boolean>;
   removeSession(partition: string, sessionId: string): Promise<boolean>;
@@ -32,16 +34,18 @@ function mergeSlots(slots: readonly Slot[]): SleepSession[] {
 }
 
 export function createSessionListRepository(storage: StorageService): SessionListRepository {
-  async function readSlot(partition: string): Promise<Slot> {
-    const sessions = await storage.read(sessionsCollection, partition).then(
+  async function readSlot(collection: Collection<SleepSession[]>, partition: string): Promise<Slot> {
+    const sessions = await storage.read(collection, partition).then(
       (value) => value ?? [],
       () => null,
     );
     return { partition, sessions };
   }
 
-  function readSlots(partitions: readonly string[]): Promise<Slot[]> {
-    return Promise.all(partitions.flatMap((partition) => [partition, `${partition}.spare`]).map(readSlot));
+  function readSlots(partitions: readonly string[], range?: TimeRange): Promise<Slot[]> {
+    const collection = range ? createSessionsInRangeCollection(range) : sessionsCollection;
+    const slotPartitions = partitions.flatMap((partition) => [partition, `${partition}.spare`]);
+    return Promise.all(slotPartitions.map((partition) => readSlot(collection, partition)));
   }
 
   function writeSlot({ partition }: Slot, sessions: SleepSession[]): Promise<boolean> {
@@ -62,8 +66,8 @@ export function createSessionListRepository(storage: StorageService): SessionLis
   }
 
   return {
-    async readLists(partitions) {
-      const slots = await readSlots(partitions);
+    async readLists(partitions, range) {
+      const slots = await readSlots(partitions, range);
       return { sessions: mergeSlots(slots), isComplete: slots.every(({ sessions }) => sessions !== null) };
     },
     putSession: (partition, session) => updateList(partition, (sessions) => mergeSessions([...sessions, session])),

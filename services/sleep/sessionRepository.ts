@@ -34,7 +34,7 @@ export interface SessionRepository {
   saveWaveform(eventId: string, waveform: EventWaveform): void;
   /** Changes a stored event, if it exists. Rejects if the session's events are unreadable. */
   updateEvent(sessionId: string, changes: EventChanges): Promise<void>;
-  /** Unlists the session and then removes its children. */
+  /** Unlists the session and then removes its children. Rejects, keeping them, if a month cannot be changed. */
   deleteRecord(record: SessionRecord): Promise<void>;
 }
 
@@ -87,7 +87,7 @@ export function createSessionRepository(storage: StorageService): SessionReposit
 
     readSessions: (range) =>
       runInOrder(async () => {
-        const { sessions, isComplete } = await lists.readLists(getMonthPartitions(range));
+        const { sessions, isComplete } = await lists.readLists(getMonthPartitions(range), range);
         const allSessions = mergeSessions([...sessions, ...openSessions.values()]);
         return { sessions: allSessions.filter((session) => isSessionInRange(session, range)), isComplete };
       }),
@@ -131,10 +131,14 @@ export function createSessionRepository(storage: StorageService): SessionReposit
     deleteRecord: ({ session, events }) =>
       runInOrder(async () => {
         if (openSessions.delete(session.id)) await lists.removeSession(OPEN_PARTITION, session.id);
+        const range = getSessionRange(session);
         // The first month goes last, because a session is looked up there.
-        for (const month of getMonthPartitions(getSessionRange(session)).reverse()) {
-          await lists.removeSession(month, session.id);
-        }
+        const months = getMonthPartitions(range).reverse();
+        for (const month of months) await lists.removeSession(month, session.id);
+        // A month with one invalid session still lists the others, but cannot be written.
+        const { sessions } = await lists.readLists(months, { ...range, endAt: range.endAt + 1 });
+        if (sessions.some(({ id }) => id === session.id))
+          throw new Error(`A month of session "${session.id}" is not writable.`);
         await Promise.all([
           ...[trendCollection, eventsCollection, segmentsCollection].map((collection) =>
             storage.remove(collection, session.id),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isSessionInRange } from '@/domain/sleep/session';
 import {
   breathEventSchema,
   eventWaveformSchema,
@@ -10,6 +11,7 @@ import {
   type SessionRecord,
   type SleepSegment,
   type SleepSession,
+  type TimeRange,
   type TrendPoint,
 } from '@/domain/sleep/types';
 import { SECOND_MS } from '@/domain/time';
@@ -46,6 +48,25 @@ export const eventsCollection: Collection<BreathEvent[]> = { name: 'events', sch
 export const trendCollection: Collection<TrendTuple[]> = { name: 'trend', schema: trendSchema };
 /** One partition per event id. */
 export const waveformsCollection: Collection<EventWaveform> = { name: 'waveforms', schema: eventWaveformSchema };
+
+const sessionTimesSchema = z.custom<Pick<SleepSession, 'startAt' | 'recordedUntilAt'>>(
+  (value) =>
+    typeof value === 'object' &&
+    value !== null &&
+    'startAt' in value &&
+    typeof value.startAt === 'number' &&
+    'recordedUntilAt' in value &&
+    typeof value.recordedUntilAt === 'number',
+);
+
+/** For reading only: `sessionsCollection` without the sessions outside `range`, which are not validated further. */
+export function createSessionsInRangeCollection(range: TimeRange): Collection<SleepSession[]> {
+  const schema = z
+    .array(sessionTimesSchema)
+    .transform((sessions): unknown => sessions.filter((session) => isSessionInRange(session, range)))
+    .pipe(sessionsCollection.schema);
+  return { name: sessionsCollection.name, schema };
+}
 
 /** Every sleep collection, children before the lists that refer to them. All are partitioned. */
 export const SLEEP_COLLECTIONS: readonly Collection[] = [

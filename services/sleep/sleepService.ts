@@ -80,8 +80,9 @@ export function createSleepService({ storage, settings }: Dependencies): SleepSe
       const record = await readSession(reference);
       if (!record) throw new Error(`No readable month lists sessionId "${reference.sessionId}".`);
       if (record.session.state === 'active') throw new Error(`sessionId "${reference.sessionId}" is active.`);
-      deletedSession = { record, waveformsByEventId: await readWaveforms(record) };
+      const waveformsByEventId = await readWaveforms(record);
       await repository.deleteRecord(record);
+      deletedSession = { record, waveformsByEventId };
       publishChange();
     },
 

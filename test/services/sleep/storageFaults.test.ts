@@ -127,3 +127,31 @@ test('resuming a session with unreadable segments keeps its totals and records i
     { state: 'active', startAt: getTimeAfter(3) },
   ]);
 });
+
+describe('with one invalid session in a month', () => {
+  async function recordAndDamageMonth() {
+    const app = await launchSleep();
+    const reference = await recordSession(app.sleep, START_AT, getTimeAfter(5));
+    const invalidSession = { startAt: parseTime('2027-01-02T13:00'), recordedUntilAt: parseTime('2027-01-02T14:00') };
+    const monthJson = JSON.stringify([invalidSession, ...JSON.parse(app.values.get(MONTH_KEY))]);
+    app.values.set(MONTH_KEY, monthJson);
+    return { ...app, reference, monthJson };
+  }
+
+  test('the other days open', async () => {
+    expect(await readNight((await recordAndDamageMonth()).sleep)).toMatchObject([{ session: { asleepMinutes: 5 } }]);
+  });
+
+  test('a new session is listed and the month is left untouched', async () => {
+    const { sleep, values, monthJson } = await recordAndDamageMonth();
+    await recordSession(sleep, getTimeAfter(10), getTimeAfter(15));
+    expect(await readNight((await launchSleep(values)).sleep)).toHaveLength(2);
+    expect(values.get(MONTH_KEY)).toBe(monthJson);
+  });
+
+  test('deleting one of its sessions is refused and loses nothing', async () => {
+    const { sleep, reference } = await recordAndDamageMonth();
+    await expect(sleep.deleteSession(reference)).rejects.toThrow('is not writable');
+    expect(await readNight(sleep)).toMatchObject([{ trendPoints: { length: 5 } }]);
+  });
+});
