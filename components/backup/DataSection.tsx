@@ -15,7 +15,7 @@ export function DataSection(): ReactNode {
     <>
       <SettingsGroup
         title="Your data"
-        footnote="Everything stays on this phone and is left out of its cloud backup. A backup file has no password, and holds no audio or pairing."
+        footnote="Your baby’s history is not in this phone’s cloud backup. A backup file has no password, and holds no audio or pairing."
       >
         <ListRow
           icon="file-export"

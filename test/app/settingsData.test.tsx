@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createSampleHistory } from '@/dev/sampleHistory/sampleHistory';
 import { advanceSeconds, openTab, press, renderApp, startMonitoring } from '@/test/support/renderApp';
@@ -22,7 +22,7 @@ function getHeading(name: string) {
 describe('mat', () => {
   it('shows when a disconnected mat was last seen', async () => {
     const { simulatedMat } = await renderSettings();
-    simulatedMat.setPower(false);
+    act(() => simulatedMat.setPower(false));
     await advanceSeconds(120);
     expect(screen.getByLabelText('Last seen, Today, 19:42')).toBeOnTheScreen();
   });
