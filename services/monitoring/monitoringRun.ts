@@ -63,12 +63,17 @@ export function startMonitoringRun(dependencies: RunDependencies, options: RunOp
   let isStopped = false;
   let idleTimer = setTimeout(evaluateIfIdle, MAX_IDLE_MS);
   let lastEvaluationAt = startAt;
+  let lastWallClockAt = Date.now();
   let nextTickAt = startAt;
   let nextBatteryPollAt = startAt;
   let nextCheckpointAt = startAt;
 
   function getNow(): number {
-    return clock.advance(performance.now(), Date.now());
+    const wallClockAt = Date.now();
+    // Setting the wall clock back delays the watchdog until a tick schedules it again.
+    if (wallClockAt < lastWallClockAt) nextTickAt = startAt;
+    lastWallClockAt = wallClockAt;
+    return clock.advance(performance.now(), wallClockAt);
   }
 
   /** Returns the first multiple of `intervalMs` from the start that is after `now`, so that jitter does not add up. */
