@@ -9,13 +9,13 @@ import { HOUR_MS, SECOND_MS } from '@/domain/time';
 import type { NightResult } from './simulation/night';
 import type { WorkerJob } from './simulation/worker';
 
-const USAGE = 'Usage: npm run simulate -- [--nights 1000] [--seed 1] [--hours 6] [--workers 2]';
+const USAGE = 'Usage: npm run simulate -- [--nights 1000] [--seed 1] [--hours 2] [--workers 2]';
 
 const optionsSchema = z.object({
   nights: z.coerce.number().int().positive().default(1000),
   /** The seed of the first night. Each further night takes the next integer. */
   seed: z.coerce.number().int().default(1),
-  hours: z.coerce.number().positive().default(6),
+  hours: z.coerce.number().positive().default(2),
   workers: z.coerce.number().int().positive().default(2),
 });
 
