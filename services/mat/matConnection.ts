@@ -15,7 +15,7 @@ export interface MatConnection {
   reconnect(): void;
 }
 
-/** Runs one connect at a time: at once after a lost link, and `RECONNECT_DELAY_MS` after a failed attempt. */
+/** Runs one connect at a time: at once after a lost link, and `RECONNECT_DELAY_MS` after the start of a failed one. */
 export function createMatConnection(matLink: MatLink, handlers: ConnectionHandlers): MatConnection {
   let targetId: string | null = null;
   let linkState: 'closed' | 'opening' | 'open' = 'closed';
@@ -27,16 +27,24 @@ export function createMatConnection(matLink: MatLink, handlers: ConnectionHandle
     await lastDisconnect;
     if (attemptNumber !== latestAttemptNumber) return;
     linkState = 'opening';
+    const retryTimeMs = performance.now() + RECONNECT_DELAY_MS;
     const result = await matLink.connect(id).catch(() => null);
     if (attemptNumber !== latestAttemptNumber) return;
     if (result) {
       linkState = 'open';
       handlers.onOpen(result.firmware);
-    } else {
-      linkState = 'closed';
-      retryTimer = setTimeout(reconnect, RECONNECT_DELAY_MS);
-      handlers.onFailure();
+      return;
     }
+    linkState = 'closed';
+    handlers.onFailure();
+    // The handler may have changed the target.
+    if (attemptNumber === latestAttemptNumber) scheduleRetry(retryTimeMs - performance.now());
+  }
+
+  /** A retry that is due uses no timer, since timers can stop in the background. */
+  function scheduleRetry(delayMs: number): void {
+    if (delayMs > 0) retryTimer = setTimeout(reconnect, delayMs);
+    else reconnect();
   }
 
   function reconnect(): void {
