@@ -12,6 +12,7 @@ function createState() {
     startOutcome: 'success' as 'success' | 'refusal' | 'rejection',
     phase: 'stopped' as 'stopped' | 'starting' | 'foreground',
     startCount: 0,
+    /** The options of the latest start, which Android delivers again after a crash. */
     options: null as Options | null,
     notificationText: null as string | null,
     wasStoppedWhileStarting: false,

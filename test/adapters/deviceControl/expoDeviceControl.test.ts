@@ -94,6 +94,12 @@ describe('the Android foreground service', () => {
     expect(service.notificationText).toBe('No signal');
   });
 
+  it('gives Android no status to show when it restarts the service after a crash', async () => {
+    control.setBackgroundStatus('Normal');
+    await startService();
+    expect(service).toMatchObject({ options: { taskDesc: 'Starting…' }, notificationText: 'Normal' });
+  });
+
   it('posts no status after the stop', async () => {
     await startService();
     void control.stopBackgroundMonitoring();
