@@ -16,5 +16,6 @@ export interface AlarmPath {
   stop(): Promise<void>;
   getStatus(): AlarmOutputStatus;
   requestPermission(): Promise<void>;
+  shouldMuteNotification?(): boolean;
   systemAlarms?: SystemAlarms;
 }

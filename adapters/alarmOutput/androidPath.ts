@@ -69,6 +69,9 @@ export function createAndroidPath(nativeModule: AndroidAlarmModule, mediaLoop: M
       tryCall('stopping the alarm vibration', () => nativeModule.stopVibration());
       tryCall('restoring the alarm volume', restoreVolume);
     },
+    // Android plays an alarm notification on the speaker and on a connected output together.
+    shouldMuteNotification: () =>
+      nativeModule.isPlaying() && nativeModule.getOutputs().some(({ kind }) => kind === 'bluetooth'),
     getStatus() {
       const { index, maxIndex, isMuted } = nativeModule.getAlarmVolume();
       return {

@@ -36,13 +36,13 @@ export function createDeviceAlarmOutput({ notifier }: { notifier: Notifier }): A
       clearInterval(playbackCheckTimer);
       await path.stop();
     },
+    shouldMuteNotification: () => tryCall('reading the outputs', () => path.shouldMuteNotification?.()) ?? false,
     // A notification accompanies a system alarm: it has the body text, opens the app, and covers a failure of either.
     async scheduleAlarm(request) {
-      const results = await Promise.all([
+      await Promise.all([
         path.systemAlarms?.schedule(request),
         tryCallAsync(`scheduling notification "${request.id}"`, () => notifier.schedule({ ...request, kind: 'alarm' })),
       ]);
-      return results.includes(true);
     },
     async cancelAlarm(id) {
       await Promise.all([

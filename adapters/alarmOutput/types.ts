@@ -15,6 +15,8 @@ export interface ScheduledAlarmRequest {
   title: string;
   body: string;
   sound: SoundName;
+  /** Its notification repeats, until cancelled, at the interval from now to `at`. */
+  isRepeating?: boolean;
 }
 
 export interface AlarmOutputStatus {
@@ -34,8 +36,10 @@ export interface AlarmOutput {
   /** Loops the sound and vibrates until `stopAlarm`. Replaces an alarm that is sounding. */
   startAlarm(request: AlarmRequest): Promise<void>;
   stopAlarm(): Promise<void>;
-  /** Hands an alarm to the OS, replacing one with the same id. Resolves with false if the OS holds nothing. */
-  scheduleAlarm(request: ScheduledAlarmRequest): Promise<boolean>;
+  /** True while the alarm plays on the phone's speaker and a notification's sound would also reach a Bluetooth one. */
+  shouldMuteNotification(): boolean;
+  /** Hands an alarm to the OS, replacing a pending or sounding one with the same id. */
+  scheduleAlarm(request: ScheduledAlarmRequest): Promise<void>;
   /** Cancels or silences the alarm, including one scheduled by an earlier process. */
   cancelAlarm(id: string): Promise<void>;
   getStatus(): Promise<AlarmOutputStatus>;

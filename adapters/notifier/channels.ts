@@ -8,6 +8,8 @@ import type { NotificationKind } from './types';
 
 const { AndroidAudioContentType, AndroidAudioUsage, AndroidImportance, AndroidNotificationVisibility } = Notifications;
 
+const NO_SOUND_NAME = 'silent';
+
 const KIND_LABELS: Record<NotificationKind, string> = {
   alarm: 'Alarms',
   notice: 'Notices',
@@ -28,8 +30,8 @@ const KIND_OPTIONS: Record<NotificationKind, Omit<Notifications.NotificationChan
 };
 
 /** Android fixes a channel's sound when it is created, so each pair of kind and sound has its own channel. */
-export function getChannelId(kind: NotificationKind, sound: SoundName): string {
-  return `${kind}-${sound}`;
+export function getChannelId(kind: NotificationKind, sound: SoundName | null): string {
+  return `${kind}-${sound ?? NO_SOUND_NAME}`;
 }
 
 /** The user has turned the channel off, or set it to silent. */
@@ -38,12 +40,12 @@ function isMuted({ importance }: Notifications.NotificationChannel): boolean {
 }
 
 /** Creates the Android channel if it does not exist. */
-export async function createChannel(kind: NotificationKind, sound: SoundName): Promise<void> {
+export async function createChannel(kind: NotificationKind, sound: SoundName | null): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(getChannelId(kind, sound), {
     ...KIND_OPTIONS[kind],
-    name: kind === 'alarm' ? `${KIND_LABELS.alarm} (${sound})` : KIND_LABELS[kind],
-    sound: getSoundFileName(sound),
+    name: kind === 'alarm' ? `${KIND_LABELS.alarm} (${sound ?? NO_SOUND_NAME})` : KIND_LABELS[kind],
+    sound: sound && getSoundFileName(sound),
   });
 }
 

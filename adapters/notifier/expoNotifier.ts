@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { createSerialQueue } from '@/domain/serialQueue';
 import { SECOND_MS } from '@/domain/time';
 
-import { getSoundFileName } from '../alarmOutput/alarmSignals';
+import { getSoundFileName, VIBRATION_PATTERN_MS } from '../alarmOutput/alarmSignals';
 import { createChannel, getChannelId, hasMutedAlarmChannel } from './channels';
 import type { NotificationKind, NotificationRequest, NotificationTap, Notifier, PermissionStatus } from './types';
 
@@ -33,14 +33,29 @@ function getTriggerDate(at: number): number {
   return Math.ceil(Math.max(at, Date.now() + SECOND_MS) / SECOND_MS) * SECOND_MS;
 }
 
-async function getPermission(): Promise<PermissionStatus> {
-  // Android 13+ reports `denied` before the first prompt, and sets `granted` even when notifications are turned off.
-  const { status, canAskAgain, granted } = await Notifications.getPermissionsAsync();
-  if (status === LibraryPermission.GRANTED) return (await hasMutedAlarmChannel()) ? 'denied' : 'granted';
-  return canAskAgain && !granted ? 'undetermined' : 'denied';
+function getTrigger({ kind, at, sound, isRepeating }: NotificationRequest): Notifications.NotificationTriggerInput {
+  const channelId = getChannelId(kind, sound);
+  if (at === null) return { channelId };
+  if (!isRepeating) return { type: SchedulableTriggerInputTypes.DATE, date: getTriggerDate(at), channelId };
+  const seconds = Math.ceil((at - Date.now()) / SECOND_MS);
+  return { type: SchedulableTriggerInputTypes.TIME_INTERVAL, seconds, repeats: true, channelId };
 }
 
-async function scheduleNotification({ id, kind, at, title, body, sound }: NotificationRequest): Promise<boolean> {
+function getContent({ kind, title, body, sound }: NotificationRequest): Notifications.NotificationContentInput {
+  // Android shows no banner for content that has neither a sound nor a vibration.
+  const signals = sound === null ? { sound: false, vibrate: VIBRATION_PATTERN_MS } : { sound: getSoundFileName(sound) };
+  return { ...KIND_CONTENT[kind], ...signals, title, body, data: { kind } };
+}
+
+async function getPermission(): Promise<PermissionStatus> {
+  // Android 13+ reports `denied` before the first prompt, and sets `granted` even when notifications are turned off.
+  const { status, canAskAgain, granted, ios } = await Notifications.getPermissionsAsync();
+  if (status !== LibraryPermission.GRANTED) return canAskAgain && !granted ? 'undetermined' : 'denied';
+  return ios?.allowsSound === false || (await hasMutedAlarmChannel()) ? 'denied' : 'granted';
+}
+
+async function scheduleNotification(request: NotificationRequest): Promise<boolean> {
+  const { id, kind, at, sound } = request;
   const { status } = await Notifications.getPermissionsAsync();
   if (status !== LibraryPermission.GRANTED) return false;
   await createChannel(kind, sound);
@@ -48,14 +63,13 @@ async function scheduleNotification({ id, kind, at, title, body, sound }: Notifi
   const isImmediate = at === null || at <= Date.now();
   // A dated request replaces a pending one atomically. On Android an immediate request does not.
   if (isImmediate) await Notifications.cancelScheduledNotificationAsync(id);
-  const channelId = getChannelId(kind, sound);
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { ...KIND_CONTENT[kind], title, body, sound: getSoundFileName(sound), data: { kind } },
-    trigger: isImmediate
-      ? { channelId }
-      : { type: SchedulableTriggerInputTypes.DATE, date: getTriggerDate(at), channelId },
+    content: getContent(request),
+    trigger: getTrigger(isImmediate ? { ...request, at: null } : request),
   });
+  // A postponed alarm no longer applies, and Android plays its sound until it is dismissed.
+  if (kind === 'alarm' && !isImmediate) await Notifications.dismissNotificationAsync(id);
   return true;
 }
 

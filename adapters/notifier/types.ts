@@ -13,7 +13,10 @@ export interface NotificationRequest {
   at: number | null;
   title: string;
   body: string;
-  sound: SoundName;
+  /** Null posts the notification without a sound. */
+  sound: SoundName | null;
+  /** Repeats, until cancelled, at the interval from now to `at`. iOS requires at least 60 s. */
+  isRepeating?: boolean;
 }
 
 export interface NotificationTap {
@@ -22,10 +25,13 @@ export interface NotificationTap {
 }
 
 export interface Notifier {
-  /** Also `denied` if the user has muted an Android alarm channel. */
+  /** Also `denied` if the user has muted an Android alarm channel, or the app's sounds on iOS. */
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Replaces a pending notification that has the same id. Resolves with false if the permission is not granted. */
+  /**
+   * Replaces a pending notification that has the same id, and for an alarm a delivered one too. Resolves with false if
+   * the permission is not granted.
+   */
   schedule(request: NotificationRequest): Promise<boolean>;
   /** Cancels the notification if it is pending and dismisses it if it was delivered. */
   cancel(id: string): Promise<void>;

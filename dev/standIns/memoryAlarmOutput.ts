@@ -8,8 +8,6 @@ export interface MemoryAlarmOutput extends AlarmOutput {
   /** Every request of `startAlarm`, with the time of the call. */
   startHistory: (AlarmRequest & { at: number })[];
   status: AlarmOutputStatus;
-  /** While false, `scheduleAlarm` holds nothing and resolves with false. */
-  canSchedule: boolean;
   /** Held by the OS and not yet due, soonest first. */
   readonly pendingAlarms: ScheduledAlarmRequest[];
   /** Fired by the OS and not cancelled, oldest first. */
@@ -19,7 +17,7 @@ export interface MemoryAlarmOutput extends AlarmOutput {
   setStatus(changes: Partial<AlarmOutputStatus>): void;
 }
 
-/** Keeps alarms in memory. `onSoundingChange` receives each new value of `soundingAlarm`. */
+/** Keeps alarms in memory, and fires a repeating one only once. `onSoundingChange` receives each new value of `soundingAlarm`. */
 export function createMemoryAlarmOutput(onSoundingChange?: (alarm: AlarmRequest | null) => void): MemoryAlarmOutput {
   const queue = createTimedQueue<ScheduledAlarmRequest>();
 
@@ -38,7 +36,6 @@ export function createMemoryAlarmOutput(onSoundingChange?: (alarm: AlarmRequest 
       permission: 'granted',
       mediaOutput: { kind: 'phoneSpeaker', name: null },
     },
-    canSchedule: true,
     get pendingAlarms() {
       return queue.getPending();
     },
@@ -56,9 +53,10 @@ export function createMemoryAlarmOutput(onSoundingChange?: (alarm: AlarmRequest 
       setSoundingAlarm(request);
     },
     stopAlarm: async () => setSoundingAlarm(null),
+    shouldMuteNotification: () => false,
     async scheduleAlarm(request) {
-      if (output.canSchedule) queue.add(request);
-      return output.canSchedule;
+      queue.remove(request.id);
+      queue.add(request);
     },
     cancelAlarm: async (id) => queue.remove(id),
     getStatus: async () => output.status,

@@ -16,7 +16,7 @@ export const SCHEDULE_LATENCY_MS = 50;
 interface Request {
   identifier: string;
   content: NotificationContentInput;
-  trigger: { date?: number; channelId: string } | null;
+  trigger: { date?: number; seconds?: number; channelId: string } | null;
 }
 
 function createState() {
@@ -49,7 +49,10 @@ export async function scheduleNotificationAsync(request: Request) {
   const isAndroid = Platform.OS === 'android';
   // Android would use a fallback channel, which has the default sound.
   if (isAndroid && !library.channels.has(trigger?.channelId ?? '')) throw new Error('Unknown channel');
-  if (trigger?.date === undefined) {
+  if (trigger?.seconds !== undefined) {
+    if (!isAndroid && trigger.seconds < 60) throw new Error('time interval must be at least 60 if repeating');
+    library.pending.set(identifier, request);
+  } else if (trigger?.date === undefined) {
     library.delivered.set(identifier, request);
   } else if (isAndroid) {
     if (trigger.date >= Date.now()) library.pending.set(identifier, request);

@@ -131,6 +131,11 @@ describe('permission', () => {
   it.each([
     ['iOS before the prompt', { status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
     ['Android 13 before the prompt', { status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
+    [
+      'iOS with sounds off',
+      { status: 'granted', granted: true, canAskAgain: true, ios: { allowsSound: false } },
+      'denied',
+    ],
     ['a final refusal', { status: 'denied', granted: false, canAskAgain: false }, 'denied'],
     ['Android 13 with notifications turned off', { status: 'denied', granted: true, canAskAgain: true }, 'denied'],
   ])('is read for %s', async (_name, permission, expectedPermission) => {
