@@ -1,50 +1,70 @@
-const SMOOTHING_FACTOR = 0.4;
-const MINIMUM_AMPLITUDE = 300;
-const THRESHOLD_RATIO = 0.3;
-const REFERENCE_WEIGHT = 0.05;
+import { createAmplitudeReference } from './amplitudeReference';
+import { BAND_CUTOFFS_HZ, createBandSelector } from './bandSelector';
+import { createHighPassFilter, getLowPassDelaySec } from './filters';
+import { createPeakFinder } from './peakFinder';
+import { createShallowBreathSearch } from './shallowBreathSearch';
+import type { BreathingMonitor } from './types';
 
-export interface BreathDetector {
-  /** Consumes the next sample. Returns the peak time of a breath that it confirms. */
-  pushSample(sample: number, timeSec: number): number | null;
-  markGap(): void;
-}
+const BASELINE_CUTOFF_HZ = 0.05;
+/** As a fraction of the reference: above a heartbeat (up to a fifth) and below shallow breathing (a third). */
+const THRESHOLD_RATIO = 0.265;
+/** The threshold of the shallow breath search, as a fraction of the full threshold. */
+const SHALLOW_THRESHOLD_RATIO = 0.55;
+const WIDE_DELAY_SEC = getLowPassDelaySec(BAND_CUTOFFS_HZ[0]);
 
-/** Finds peaks with a hysteresis threshold that follows the amplitude of recent breaths. */
+export type BreathDetector = Pick<BreathingMonitor, 'pushSample' | 'markGap'>;
+
+/** Finds breaths in the 25 Hz signal, causally and in constant memory. docs/detection.md describes the stages. */
 export function createBreathDetector(): BreathDetector {
+  const baselineFilter = createHighPassFilter(BASELINE_CUTOFF_HZ);
+  const reference = createAmplitudeReference();
+  const bandSelector = createBandSelector();
+  const shallowPeakFinder = createPeakFinder();
+  const shallowSearch = createShallowBreathSearch();
+  // A sample can confirm a shallow and a full breath together. The second is returned with the next sample.
+  const pendingPeaksSec: number[] = [];
   let isContinuous = false;
-  let isRising = false;
-  let value = 0;
-  let trough = 0;
-  let peak = 0;
-  let peakSec = 0;
-  let reference = 0;
+  let lastPeakSec = 0;
+  // The unsmoothed range since the latest breath, so that the amplitude does not depend on the band or the rate.
+  let cycleMinimum = 0;
+  let cycleMaximum = 0;
+
+  function restart(sample: number): void {
+    baselineFilter.reset(sample);
+    bandSelector.reset();
+    shallowPeakFinder.reset();
+    cycleMinimum = cycleMaximum = 0;
+    isContinuous = true;
+  }
+
+  function addBreath(peakSec: number): void {
+    const shallowSec = shallowSearch.closeInterval(peakSec);
+    if (shallowSec !== null && bandSelector.isWideSelected()) pendingPeaksSec.push(shallowSec);
+    pendingPeaksSec.push(peakSec);
+    reference.addBreath(cycleMaximum - cycleMinimum, peakSec - lastPeakSec);
+    lastPeakSec = peakSec;
+  }
 
   return {
     pushSample(sample, timeSec) {
-      if (!isContinuous) {
-        value = trough = sample;
-        isRising = false;
-        isContinuous = true;
+      if (!isContinuous) restart(sample);
+      const value = baselineFilter.apply(sample);
+      if (value < cycleMinimum) cycleMinimum = value;
+      if (value > cycleMaximum) cycleMaximum = value;
+
+      const threshold = THRESHOLD_RATIO * reference.getAmplitude(timeSec - lastPeakSec);
+      const peakSec = bandSelector.push(value, timeSec, threshold);
+      const shallowSec = shallowPeakFinder.push(
+        bandSelector.getWideValue(),
+        timeSec,
+        SHALLOW_THRESHOLD_RATIO * threshold,
+      );
+      if (shallowSec !== null) shallowSearch.addCandidate(shallowSec - WIDE_DELAY_SEC);
+      if (peakSec !== null) {
+        addBreath(peakSec);
+        cycleMinimum = cycleMaximum = value;
       }
-      value += SMOOTHING_FACTOR * (sample - value);
-      const threshold = Math.max(MINIMUM_AMPLITUDE, THRESHOLD_RATIO * reference);
-      if (!isRising) {
-        trough = Math.min(trough, value);
-        isRising = value - trough > threshold;
-        peak = -Infinity;
-      }
-      if (value > peak) {
-        peak = value;
-        peakSec = timeSec;
-      }
-      if (!isRising || peak - value < threshold) return null;
-      reference =
-        reference === 0
-          ? peak - trough
-          : reference + REFERENCE_WEIGHT * (Math.min(peak - trough, 2 * reference) - reference);
-      isRising = false;
-      trough = value;
-      return peakSec;
+      return pendingPeaksSec.shift() ?? null;
     },
     markGap() {
       isContinuous = false;

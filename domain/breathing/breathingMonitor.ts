@@ -1,6 +1,6 @@
-import { createBreathDetector } from '@/domain/breathing/breathDetector';
-import { createBreathingRules } from '@/domain/breathing/breathingRules';
-import type { BreathingLimits, BreathingMonitor } from '@/domain/breathing/types';
+import { createBreathDetector } from './breathDetector';
+import { createBreathingRules } from './breathingRules';
+import type { BreathingLimits, BreathingMonitor } from './types';
 
 export function createBreathingMonitor(limits: BreathingLimits): BreathingMonitor {
   const detector = createBreathDetector();

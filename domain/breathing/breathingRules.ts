@@ -1,8 +1,8 @@
-import { createApneaRule } from '@/domain/breathing/apneaRule';
-import { createBreathingRate, RATE_WINDOW_SEC } from '@/domain/breathing/breathingRate';
-import { createSteadySlowRule } from '@/domain/breathing/steadySlowRule';
-import { createSustainedCondition } from '@/domain/breathing/sustainedCondition';
-import type { BreathingLimits, BreathingMonitor } from '@/domain/breathing/types';
+import { createApneaRule } from './apneaRule';
+import { createBreathingRate, RATE_WINDOW_SEC } from './breathingRate';
+import { createSteadySlowRule } from './steadySlowRule';
+import { createSustainedCondition } from './sustainedCondition';
+import type { BreathingLimits, BreathingMonitor } from './types';
 
 export interface BreathingRules extends Pick<BreathingMonitor, 'evaluate' | 'setLimits'> {
   addBreath(peakSec: number, confirmedSec: number): void;
