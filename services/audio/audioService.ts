@@ -18,6 +18,8 @@ export interface AudioService extends PlaybackControls, TrackImporter {
   store: AudioStore;
   /** Stops playback, reads the library and deletes the stored files that it does not list. */
   load(): Promise<void>;
+  /** Stops playback and an import, so that the service writes nothing until it is used again. */
+  stop(): void;
   setMonitoringActive(isActive: boolean): void;
   /** Adds or moves a track to `index`, by default the end. Returns false if the track is unknown or the queue is full. */
   queueTrack(trackId: string, index?: number): boolean;
@@ -91,32 +93,44 @@ export function createAudioService({ storage, audioPlayer, fileAccess, alarmOutp
     await Promise.all(unlistedNames.map((name) => fileAccess.deleteStoredFile(name)));
   }
 
-  async function readState(): Promise<Partial<AudioState>> {
+  async function readLibrary(): Promise<Pick<AudioState, 'tracks' | 'queue'>> {
     if (storage.store.getState().status !== 'open') throw new Error('The storage is not open.');
-    const [storedTracks, storedQueue, player] = await Promise.all([
+    const [storedTracks, storedQueue] = await Promise.all([
       storage.read(tracksCollection),
       storage.read(queueCollection),
-      storage.read(playerCollection).catch(() => null),
     ]);
     const tracks = storedTracks ?? [];
-    const queue = (storedQueue ?? []).filter((trackId) => tracks.some(({ id }) => id === trackId));
-    const currentTrackId = queue.find((id) => id === player?.currentTrackId) ?? null;
     // An unlisted file only occupies space, and the next load tries again.
     await deleteUnlistedFiles(tracks).catch(() => undefined);
+    return { tracks, queue: (storedQueue ?? []).filter((trackId) => tracks.some(({ id }) => id === trackId)) };
+  }
+
+  async function readState(): Promise<Partial<AudioState>> {
+    const [library, player] = await Promise.all([
+      readLibrary().catch(() => null),
+      storage.read(playerCollection).catch(() => null),
+    ]);
+    const currentTrackId = library?.queue.find((id) => id === player?.currentTrackId) ?? null;
     return {
       ...player,
-      tracks,
-      queue,
+      ...library,
+      isLibraryReadable: library !== null,
       currentTrackId,
       positionSec: currentTrackId === null ? 0 : (player?.resumePositions[currentTrackId] ?? 0),
       volume: Math.min(player?.volume ?? INITIAL_VOLUME, INITIAL_VOLUME),
     };
   }
 
+  function stop(): void {
+    importer.cancelImport();
+    playback.reset();
+  }
+
   return {
     ...playback.controls,
     ...importer,
     store,
+    stop,
     queueTrack,
     removeFromQueue,
     refreshAvailability,
@@ -124,9 +138,8 @@ export function createAudioService({ storage, audioPlayer, fileAccess, alarmOutp
     dismissImportFailures: () => store.setState({ importFailures: [] }),
 
     async load() {
-      importer.cancelImport();
-      playback.reset();
-      const storedState = await readState().catch(() => ({ isLibraryReadable: false }));
+      stop();
+      const storedState = await readState();
       store.setState(({ isDucked, mediaOutput }) => ({
         ...INITIAL_AUDIO_STATE,
         isDucked,

@@ -4,6 +4,7 @@ import type { FileAccess, PickedFile } from '@/adapters/fileAccess/types';
 import type { Notifier } from '@/adapters/notifier/types';
 import { BackupError } from '@/domain/backup/backupError';
 import type { BackupEntry, BackupSummary } from '@/domain/backup/backupFormat';
+import type { AudioService } from '@/services/audio/audioService';
 import type { MatService } from '@/services/mat/types';
 import type { MonitoringService } from '@/services/monitoring/types';
 import { settingsCollection } from '@/services/settings/settingsRepository';
@@ -33,6 +34,7 @@ interface BackupDependencies {
   storage: StorageService;
   settings: Pick<SettingsService, 'store'>;
   mat: Pick<MatService, 'forgetMat'>;
+  audio: Pick<AudioService, 'stop'>;
   monitoring: Pick<MonitoringService, 'store'>;
   notifier: Notifier;
   fileAccess: FileAccess;
@@ -40,7 +42,7 @@ interface BackupDependencies {
 }
 
 export function createBackupService(dependencies: BackupDependencies): BackupService {
-  const { storage, settings, mat, monitoring, notifier, fileAccess, reloadServices } = dependencies;
+  const { storage, settings, mat, audio, monitoring, notifier, fileAccess, reloadServices } = dependencies;
 
   function assertMonitoringStopped(): void {
     if (monitoring.store.getState().isMonitoring) throw new BackupError('monitoringActive', 'Monitoring is active.');
@@ -107,7 +109,8 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
     async deleteAllData() {
       assertMonitoringStopped();
       try {
-        // A connected mat would write its record back.
+        // Playback, an import and a connected mat would each write their record back.
+        audio.stop();
         await mat.forgetMat();
         await fileAccess.deleteAllFiles();
         await notifier.cancelAll();

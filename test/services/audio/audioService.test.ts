@@ -76,6 +76,16 @@ describe('load', () => {
     expect(fileAccess.storedFiles.size).toBe(3);
   });
 
+  test('keeps the answers about speakers while the tracks are unreadable', async () => {
+    const context = await createQueuedContext();
+    context.audio.saveSpeaker({ name: 'BT-200', isMat: true });
+    await context.storage.flush();
+    context.values.set('lulltide:1:tracks', '{');
+    const { audio, relaunch } = await context.relaunch();
+    audio.setVolume(0.1);
+    expect((await relaunch()).getState().knownSpeakers).toEqual([{ name: 'BT-200', isMat: true }]);
+  });
+
   test('stops playback and empties the library after the storage is cleared', async () => {
     const { audio, audioPlayer, storage, getState } = await createQueuedContext();
     audio.setSleepTimer(15);

@@ -22,10 +22,39 @@ async function deleteAllDataAndWait(): Promise<void> {
   await jest.advanceTimersByTimeAsync(2 * HOUR_MS);
 }
 
+/** Runs `action` after the storage is cleared and before the services reload, which starts by reading the pointer. */
+function runBeforeReload(action: () => Promise<void>): void {
+  const { getItem } = phone.keyValueStorage;
+  phone.keyValueStorage.getItem = async (key) => {
+    if (key === 'lulltide:pointer') await action();
+    return getItem(key);
+  };
+}
+
 describe('deleteAllData', () => {
   it('leaves only the pointer key, with a connected mat and audio playing', async () => {
     await deleteAllDataAndWait();
     expect([...phone.keyValueStorage.values.keys()]).toEqual(['lulltide:pointer']);
+  });
+
+  it('leaves only the pointer key if an audiobook is due to save its position meanwhile', async () => {
+    runBeforeReload(() => jest.advanceTimersByTimeAsync(15_000));
+    await deleteAllDataAndWait();
+    expect([...phone.keyValueStorage.values.keys()]).toEqual(['lulltide:pointer']);
+  });
+
+  it('leaves no track if an import completes meanwhile', async () => {
+    let completeTestLoad: (durationSec: number) => void;
+    phone.audioPlayer.readDurationSec = () => new Promise((resolve) => (completeTestLoad = resolve));
+    phone.fileAccess.nextPickedFiles = [createFakeAudioFile('Song.mp3')];
+    const importResult = phone.audio.importFiles();
+    await jest.advanceTimersByTimeAsync(0);
+    runBeforeReload(async () => {
+      completeTestLoad(180);
+      await importResult;
+    });
+    await deleteAllDataAndWait();
+    expect(phone.audio.store.getState().tracks).toEqual([]);
   });
 
   it('removes unreadable values too', async () => {
