@@ -11,8 +11,8 @@ import { feedsCollection, remindersCollection } from '@/services/feeding/feeding
 import { matCollection } from '@/services/mat/matRepository';
 import { babyCollection, settingsCollection } from '@/services/settings/settingsRepository';
 import {
-  encodeSegments,
-  encodeTrendPoints,
+  encodeSegment,
+  encodeTrendPoint,
   eventsCollection,
   segmentsCollection,
   sessionsCollection,
@@ -21,6 +21,7 @@ import {
 } from '@/services/sleep/sleepRepository';
 import { getCollectionKey, type Collection } from '@/services/storage/collection';
 import { getMonthPartition, getMonthPartitions } from '@/services/storage/monthPartitions';
+import { getPagePartition, splitIntoPages, type PagedCollection } from '@/services/storage/pagedList';
 
 import { createSampleRandom, type SampleRandom } from './sampleRandom';
 import { planSessions } from './sampleSchedule';
@@ -37,6 +38,12 @@ const FEED_NOTES = ['', '', 'Left side, 15 min', 'Right side, 12 min', 'Both sid
 
 function createEntry<Value>(collection: Collection<Value>, value: Value, partition?: string): Entry {
   return [getCollectionKey(collection, partition), value];
+}
+
+function createPageEntries<Item>(collection: PagedCollection<Item>, items: Item[], listId: string): Entry[] {
+  return splitIntoPages(items, collection.pageSize).map((page, index) =>
+    createEntry(collection, page, getPagePartition(listId, index)),
+  );
 }
 
 function appendToList<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
@@ -68,13 +75,14 @@ function createProfileEntries(dayCount: number, endAt: number): Entry[] {
 }
 
 function* createChildEntries(record: SessionRecord, random: SampleRandom): Generator<Entry> {
-  const { session, events } = record;
+  const { session, segments, events, trendPoints } = record;
   for (const event of events.filter(isBreathingAlarm)) {
     yield createEntry(waveformsCollection, createSampleWaveform(event, random), event.id);
   }
-  yield createEntry(segmentsCollection, encodeSegments(record), session.id);
-  if (events.length > 0) yield createEntry(eventsCollection, events, session.id);
-  yield createEntry(trendCollection, encodeTrendPoints(record), session.id);
+  const trendTuples = trendPoints.map((point) => encodeTrendPoint(session, point));
+  yield* createPageEntries(segmentsCollection, segments.map(encodeSegment), session.id);
+  yield* createPageEntries(eventsCollection, events, session.id);
+  yield* createPageEntries(trendCollection, trendTuples, session.id);
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { FeedLog } from '@/domain/feeding/types';
 import { isBreathingAlarm } from '@/domain/sleep/events';
 import { getGaps } from '@/domain/sleep/gaps';
-import { getDurationMs, sumDurationMs } from '@/domain/sleep/segments';
+import { getAwakeningTimes, getDurationMs, sumDurationMs } from '@/domain/sleep/segments';
 import { getSessionRange } from '@/domain/sleep/session';
 import { getTrendValues } from '@/domain/sleep/trend';
 import type { SessionRecord, TimeRange } from '@/domain/sleep/types';
@@ -46,6 +46,8 @@ export function summarizePeriod(
     segments,
     trendPoints,
     gaps: getGaps(segments),
+    awakenings: records.flatMap((record) => getAwakeningTimes(record.segments)).filter((at) => isInRange(at, range))
+      .length,
     breathingAlarms: records
       .flatMap(({ events, session }) =>
         // An alarm can be raised after the last save of a session that was killed, and must still be reported.

@@ -39,6 +39,7 @@ export interface UsualRange {
 export interface ReportPeriod extends TimeRange {
   segments: SleepSegment[];
   gaps: Gap[];
+  awakenings: number;
   trendPoints: TrendPoint[];
   breathingAlarms: BreathEvent[];
   feeds: FeedLog[];

@@ -6,7 +6,7 @@ import { createSessionRecord, type SessionHeader } from './session';
 import { averageReadings } from './trend';
 import type { BreathEvent, SessionRecord, SleepSegment, SleepSession, TrendPoint } from './types';
 
-/** The mutable state of the active session. */
+/** The mutable state of the active session. A segment, event or trend point keeps its identity until it changes. */
 export interface Recording {
   readonly sessionId: string;
   startSegment(segment: Omit<SleepSegment, 'endAt'>): void;
@@ -14,8 +14,7 @@ export interface Recording {
   addReading(at: number, reading: Omit<TrendPoint, 'at'> | null): boolean;
   hasEvent(eventId: string): boolean;
   addEvent(event: BreathEvent): void;
-  /** Returns the events after the change. */
-  updateEvent(changes: EventChanges): BreathEvent[];
+  updateEvent(changes: EventChanges): void;
   setLimits(limits: SleepSession['limits']): void;
   getSegments(): SleepSegment[];
   getRecord(): SessionRecord;
@@ -83,7 +82,6 @@ export function resumeRecording(record: SessionRecord): Recording {
 
     updateEvent(changes) {
       events = applyEventChanges(events, changes);
-      return events;
     },
 
     setLimits(limits) {

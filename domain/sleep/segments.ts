@@ -30,10 +30,12 @@ export function appendSegment(segments: readonly SleepSegment[], next: SleepSegm
   return isContinuation ? setLastSegmentEnd(keptSegments, next.endAt) : [...keptSegments, next];
 }
 
-/** Counts the changes from asleep to awake. A gap inside one awake period does not add an awakening. */
-export function countAwakenings(segments: readonly SleepSegment[]): number {
-  const kinds = segments.map(({ kind }) => kind).filter((kind) => kind === 'asleep' || kind === 'awake');
-  return kinds.filter((kind, index) => kind === 'awake' && kinds[index - 1] !== 'awake').length;
+/** Returns the start of each awake period. A gap inside one does not split it. */
+export function getAwakeningTimes(segments: readonly SleepSegment[]): number[] {
+  const watchedSegments = segments.filter(({ kind }) => kind === 'asleep' || kind === 'awake');
+  return watchedSegments
+    .filter(({ kind }, index) => kind === 'awake' && watchedSegments[index - 1]?.kind !== 'awake')
+    .map(({ startAt }) => startAt);
 }
 
 /** Merging limits the spans to one a minute, so that a flapping link cannot inflate the month that stores them. */

@@ -2,18 +2,18 @@ import { MINUTE_MS } from '@/domain/time';
 
 import { countEventsByType } from './events';
 import { getQualityScore } from './qualityScore';
-import { countAwakenings, getAsleepSpans, sumDurationMs } from './segments';
+import { getAsleepSpans, getAwakeningTimes, sumDurationMs } from './segments';
 import { getAverageBpm } from './trend';
-import type { SessionRecord, SleepSession, TimeRange } from './types';
+import type { SessionChildren, SessionRecord, SleepSession, TimeRange } from './types';
 
 export type SessionHeader = Pick<SleepSession, 'id' | 'babyId' | 'matId' | 'state' | 'limits'>;
 
 /** Derives the session's times and totals from `children`, which has at least one segment. */
-export function createSessionRecord(header: SessionHeader, children: Omit<SessionRecord, 'session'>): SessionRecord {
+export function createSessionRecord(header: SessionHeader, children: SessionChildren): SessionRecord {
   const { segments, events, trendPoints } = children;
   const recordedUntilAt = segments[segments.length - 1].endAt;
   const scoreInputs = {
-    awakenings: countAwakenings(segments),
+    awakenings: getAwakeningTimes(segments).length,
     eventCounts: countEventsByType(events),
     offMatMs: sumDurationMs(segments, 'offMat'),
   };

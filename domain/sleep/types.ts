@@ -72,12 +72,15 @@ export const eventWaveformSchema = z.object({
 });
 export type EventWaveform = z.infer<typeof eventWaveformSchema>;
 
-/** A session and its children, each oldest first. The segments cover the session without overlap. */
-export interface SessionRecord {
-  session: SleepSession;
+/** Each list is oldest first. The segments cover the session without overlap. */
+export interface SessionChildren {
   segments: SleepSegment[];
   events: BreathEvent[];
   trendPoints: TrendPoint[];
+}
+
+export interface SessionRecord extends SessionChildren {
+  session: SleepSession;
 }
 
 /** Includes `startAt` and excludes `endAt`. */

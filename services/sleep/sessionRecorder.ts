@@ -73,12 +73,12 @@ export function createSessionRecorder({ repository, settings, onChange }: Depend
 
   function updateActiveEvent(changes: EventChanges): boolean {
     if (!active?.recording.hasEvent(changes.id)) return false;
-    repository.saveEvents(active.recording.sessionId, active.recording.updateEvent(changes));
-    publishChange();
+    active.recording.updateEvent(changes);
+    saveRecording(active.recording);
     return true;
   }
 
-  /** The children are written before the session, so they may be a save ahead of it. */
+  /** Derives the totals again, because a kill or a backup between two writes leaves the children a save apart from them. */
   async function recoverSession(session: SleepSession): Promise<SessionDetail> {
     const detail = await repository.readDetail(session);
     const isComplete = detail.isComplete && detail.segments.length > 0;
@@ -99,8 +99,9 @@ export function createSessionRecorder({ repository, settings, onChange }: Depend
       const openSessions = await repository.load();
       const latestSession = openSessions.filter(({ state }) => state === 'active').pop();
       abandoned = latestSession ? await recoverSession(latestSession) : null;
-      const otherSessions = openSessions.filter((session) => session !== latestSession);
-      await Promise.all(otherSessions.map((session) => repository.saveSession(interruptSession(session))));
+      for (const session of openSessions.filter((other) => other !== latestSession)) {
+        await repository.saveSession(interruptSession((await recoverSession(session)).session));
+      }
       publishChange();
     },
 

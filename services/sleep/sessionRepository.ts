@@ -1,36 +1,27 @@
 import { createSerialQueue } from '@/domain/serialQueue';
 import { applyEventChanges, isBreathingAlarm, type EventChanges } from '@/domain/sleep/events';
 import { getSessionRange, isSessionInRange } from '@/domain/sleep/session';
-import type { BreathEvent, EventWaveform, SessionRecord, SleepSession, TimeRange } from '@/domain/sleep/types';
+import type { EventWaveform, SessionRecord, SleepSession, TimeRange } from '@/domain/sleep/types';
 import { getMonthPartitions } from '@/services/storage/monthPartitions';
+import { readPagedList } from '@/services/storage/pagedList';
 import type { StorageService } from '@/services/storage/storageService';
 
+import { NO_CHILDREN, readChildren, writeChildren, writeEvents } from './sessionChildrenRepository';
 import { createSessionListRepository, mergeSessions } from './sessionListRepository';
-import {
-  decodeSegments,
-  decodeTrendPoints,
-  encodeSegments,
-  encodeTrendPoints,
-  eventsCollection,
-  OPEN_PARTITION,
-  segmentsCollection,
-  trendCollection,
-  waveformsCollection,
-} from './sleepRepository';
+import { eventsCollection, OPEN_PARTITION, pendingDeletionCollection, waveformsCollection } from './sleepRepository';
 import type { SessionDetail, SessionList } from './types';
 
 /** Stored sessions. The asynchronous methods run one at a time in call order, so a read sees every earlier change. */
 export interface SessionRepository {
-  /** Resets the in-memory state. Resolves with the sessions that an earlier process left in the open list. */
+  /** Completes an interrupted deletion. Resolves with the sessions that an earlier process left in the open list. */
   load(): Promise<SleepSession[]>;
   readSessions(range: TimeRange): Promise<SessionList>;
   readDetail(session: SleepSession): Promise<SessionDetail>;
   readWaveform(eventId: string): Promise<EventWaveform | null>;
-  /** Writes the children and then the session. */
+  /** Writes the children and then the session. After the first save of an active session, only what changed. */
   saveRecord(record: SessionRecord): Promise<void>;
   /** Writes the session to the open list and, once it has ended, moves it to each month that it touches. */
   saveSession(session: SleepSession): Promise<void>;
-  saveEvents(sessionId: string, events: BreathEvent[]): void;
   saveWaveform(eventId: string, waveform: EventWaveform): void;
   /** Changes a stored event, if it exists. Rejects if the session's events are unreadable. */
   updateEvent(sessionId: string, changes: EventChanges): Promise<void>;
@@ -43,6 +34,7 @@ export function createSessionRepository(storage: StorageService): SessionReposit
   /** Sessions that are not yet saved in their months. Held here too, in case the open list cannot be written. */
   const openSessions = new Map<string, SleepSession>();
   const enqueue = createSerialQueue();
+  let savedActiveRecord: SessionRecord | null = null;
 
   function runInOrder<Result>(operation: () => Promise<Result>): Promise<Result> {
     return enqueue('sessions', operation);
@@ -67,22 +59,49 @@ export function createSessionRepository(storage: StorageService): SessionReposit
     });
   }
 
-  function saveEvents(sessionId: string, events: BreathEvent[]): void {
-    void storage.write(eventsCollection, events, sessionId);
+  /** Resolves with false if a month still lists the session. */
+  async function unlistSession(session: SleepSession): Promise<boolean> {
+    if (openSessions.delete(session.id)) await lists.removeSession(OPEN_PARTITION, session.id);
+    const range = getSessionRange(session);
+    // The first month goes last, because a session is looked up there.
+    const months = getMonthPartitions(range).reverse();
+    for (const month of months) await lists.removeSession(month, session.id);
+    // A month with one invalid session still lists the others, but cannot be written.
+    const { sessions } = await lists.readLists(months, { ...range, endAt: range.endAt + 1 });
+    return sessions.every(({ id }) => id !== session.id);
+  }
+
+  /** Resolves with false, keeping the children, if the session cannot be unlisted. */
+  async function removeRecord(record: SessionRecord): Promise<boolean> {
+    const { session, events } = record;
+    await storage.write(pendingDeletionCollection, session);
+    const isUnlisted = await unlistSession(session);
+    if (isUnlisted) {
+      // The waveforms go first, because only the events refer to them.
+      events.filter(isBreathingAlarm).forEach(({ id }) => void storage.remove(waveformsCollection, id));
+      writeChildren(storage, session, record, NO_CHILDREN);
+    }
+    await storage.remove(pendingDeletionCollection);
+    return isUnlisted;
   }
 
   return {
     saveSession,
-    saveEvents,
     saveWaveform: (eventId, waveform) => void storage.write(waveformsCollection, waveform, eventId),
     readWaveform: (eventId) => storage.read(waveformsCollection, eventId),
+    readDetail: (session) => runInOrder(() => readChildren(storage, session)),
 
     load: () =>
       runInOrder(async () => {
-        const { sessions } = await lists.readLists([OPEN_PARTITION]);
+        const [{ sessions }, deletedSession] = await Promise.all([
+          lists.readLists([OPEN_PARTITION]),
+          storage.read(pendingDeletionCollection).catch(() => null),
+        ]);
+        savedActiveRecord = null;
         openSessions.clear();
         sessions.forEach((session) => openSessions.set(session.id, session));
-        return sessions;
+        if (deletedSession) await removeRecord(await readChildren(storage, deletedSession));
+        return [...openSessions.values()];
       }),
 
     readSessions: (range) =>
@@ -92,59 +111,24 @@ export function createSessionRepository(storage: StorageService): SessionReposit
         return { sessions: allSessions.filter((session) => isSessionInRange(session, range)), isComplete };
       }),
 
-    readDetail: (session) =>
-      runInOrder(async () => {
-        let isComplete = true;
-        function markIncomplete(): null {
-          isComplete = false;
-          return null;
-        }
-        const [segments, events, trend] = await Promise.all([
-          storage.read(segmentsCollection, session.id).catch(markIncomplete),
-          storage.read(eventsCollection, session.id).catch(markIncomplete),
-          storage.read(trendCollection, session.id).catch(markIncomplete),
-        ]);
-        return {
-          session,
-          segments: decodeSegments(session, segments ?? []),
-          events: events ?? [],
-          trendPoints: decodeTrendPoints(session, trend ?? []),
-          isComplete,
-        };
-      }),
-
     saveRecord(record) {
-      const { session, events } = record;
-      // Recovery takes the session's end from the segments, so they go first: no other child lies beyond them.
-      void storage.write(segmentsCollection, encodeSegments(record), session.id);
-      if (events.length > 0) saveEvents(session.id, events);
-      void storage.write(trendCollection, encodeTrendPoints(record), session.id);
+      const { session } = record;
+      const previous = savedActiveRecord?.session.id === session.id ? savedActiveRecord : NO_CHILDREN;
+      writeChildren(storage, session, previous, record);
+      if (session.state === 'active') savedActiveRecord = record;
+      else if (previous === savedActiveRecord) savedActiveRecord = null;
       return saveSession(session);
     },
 
     updateEvent: (sessionId, changes) =>
       runInOrder(async () => {
-        const events = await storage.read(eventsCollection, sessionId);
-        if (events) saveEvents(sessionId, applyEventChanges(events, changes));
+        const events = await readPagedList(storage, eventsCollection, sessionId);
+        writeEvents(storage, sessionId, events, applyEventChanges(events, changes));
       }),
 
-    deleteRecord: ({ session, events }) =>
-      runInOrder(async () => {
-        if (openSessions.delete(session.id)) await lists.removeSession(OPEN_PARTITION, session.id);
-        const range = getSessionRange(session);
-        // The first month goes last, because a session is looked up there.
-        const months = getMonthPartitions(range).reverse();
-        for (const month of months) await lists.removeSession(month, session.id);
-        // A month with one invalid session still lists the others, but cannot be written.
-        const { sessions } = await lists.readLists(months, { ...range, endAt: range.endAt + 1 });
-        if (sessions.some(({ id }) => id === session.id))
-          throw new Error(`A month of session "${session.id}" is not writable.`);
-        await Promise.all([
-          ...[trendCollection, eventsCollection, segmentsCollection].map((collection) =>
-            storage.remove(collection, session.id),
-          ),
-          ...events.filter(isBreathingAlarm).map((event) => storage.remove(waveformsCollection, event.id)),
-        ]);
-      }),
+    async deleteRecord(record) {
+      const isRemoved = await runInOrder(() => removeRecord(record));
+      if (!isRemoved) throw new Error(`A month of session "${record.session.id}" is not writable.`);
+    },
   };
 }

@@ -8,7 +8,6 @@ import {
   sleepSessionSchema,
   type BreathEvent,
   type EventWaveform,
-  type SessionRecord,
   type SleepSegment,
   type SleepSession,
   type TimeRange,
@@ -16,6 +15,7 @@ import {
 } from '@/domain/sleep/types';
 import { SECOND_MS } from '@/domain/time';
 import type { Collection } from '@/services/storage/collection';
+import { createPagedCollection } from '@/services/storage/pagedList';
 
 /** End time, kind and cause. A segment starts where the previous one ends. */
 const segmentTupleSchema = z.tuple([z.number(), sleepSegmentSchema.shape.kind, sleepSegmentSchema.shape.cause]);
@@ -40,12 +40,15 @@ const trendSchema = z.custom<TrendTuple[]>((value) => Array.isArray(value) && va
 
 /** Partitions: `open` and one per UTC month, each with a `.spare` partition (see sessionListRepository.ts). */
 export const sessionsCollection: Collection<SleepSession[]> = { name: 'sessions', schema: z.array(sleepSessionSchema) };
-/** One partition per session id. */
-export const segmentsCollection: Collection<SegmentTuple[]> = { name: 'segments', schema: z.array(segmentTupleSchema) };
-/** One partition per session id. */
-export const eventsCollection: Collection<BreathEvent[]> = { name: 'events', schema: z.array(breathEventSchema) };
-/** One partition per session id. */
-export const trendCollection: Collection<TrendTuple[]> = { name: 'trend', schema: trendSchema };
+// These three have one list per session id. A full page has at most about 4 KB.
+export const segmentsCollection = createPagedCollection('segments', z.array(segmentTupleSchema), 40);
+export const eventsCollection = createPagedCollection('events', z.array(breathEventSchema), 10);
+export const trendCollection = createPagedCollection('trend', trendSchema, 240);
+/** The session whose keys are being removed. The next launch completes a deletion that was interrupted. */
+export const pendingDeletionCollection: Collection<SleepSession> = {
+  name: 'pendingDeletion',
+  schema: sleepSessionSchema,
+};
 /** One partition per event id. */
 export const waveformsCollection: Collection<EventWaveform> = { name: 'waveforms', schema: eventWaveformSchema };
 
@@ -68,7 +71,7 @@ export function createSessionsInRangeCollection(range: TimeRange): Collection<Sl
   return { name: sessionsCollection.name, schema };
 }
 
-/** Every sleep collection, children before the lists that refer to them. All are partitioned. */
+/** The collections of the history, children before the lists that refer to them. All are partitioned. */
 export const SLEEP_COLLECTIONS: readonly Collection[] = [
   waveformsCollection,
   eventsCollection,
@@ -80,8 +83,8 @@ export const SLEEP_COLLECTIONS: readonly Collection[] = [
 /** The partition of `sessionsCollection` with the active session and any ended one that no month lists yet. */
 export const OPEN_PARTITION = 'open';
 
-export function encodeSegments({ segments }: SessionRecord): SegmentTuple[] {
-  return segments.map(({ endAt, kind, cause }) => [endAt, kind, cause]);
+export function encodeSegment({ endAt, kind, cause }: SleepSegment): SegmentTuple {
+  return [endAt, kind, cause];
 }
 
 export function decodeSegments(session: SleepSession, tuples: readonly SegmentTuple[]): SleepSegment[] {
@@ -93,13 +96,8 @@ export function decodeSegments(session: SleepSession, tuples: readonly SegmentTu
   }));
 }
 
-export function encodeTrendPoints({ session, trendPoints }: SessionRecord): TrendTuple[] {
-  return trendPoints.map(({ at, bpm, soundDb, tempC }) => [
-    Math.round((at - session.startAt) / SECOND_MS),
-    bpm,
-    soundDb,
-    tempC,
-  ]);
+export function encodeTrendPoint(session: SleepSession, { at, bpm, soundDb, tempC }: TrendPoint): TrendTuple {
+  return [Math.round((at - session.startAt) / SECOND_MS), bpm, soundDb, tempC];
 }
 
 export function decodeTrendPoints(session: SleepSession, tuples: readonly TrendTuple[]): TrendPoint[] {

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createSerialQueue } from '@/domain/serialQueue';
 import { eventNoteSchema, isBreathingAlarm } from '@/domain/sleep/events';
 import type { EventWaveform, SessionRecord, SleepSession } from '@/domain/sleep/types';
 import type { SettingsService } from '@/services/settings/settingsService';
@@ -27,6 +28,7 @@ export function createSleepService({ storage, settings }: Dependencies): SleepSe
     settings,
     onChange: (activeSegments) => publishChange({ activeSegments }),
   });
+  const enqueue = createSerialQueue();
   let deletedSession: DeletedSession | null = null;
 
   function publishChange(changes?: Partial<SleepState>): void {
@@ -56,6 +58,26 @@ export function createSleepService({ storage, settings }: Dependencies): SleepSe
     return waveformsByEventId;
   }
 
+  async function deleteSession(reference: SessionReference): Promise<void> {
+    if (deletedSession?.record.session.id === reference.sessionId) return;
+    const record = await readSession(reference);
+    if (!record) throw new Error(`No readable month lists sessionId "${reference.sessionId}".`);
+    if (record.session.state === 'active') throw new Error(`sessionId "${reference.sessionId}" is active.`);
+    const waveformsByEventId = await readWaveforms(record);
+    await repository.deleteRecord(record);
+    deletedSession = { record, waveformsByEventId };
+    publishChange();
+  }
+
+  async function undoDeleteSession(): Promise<void> {
+    if (!deletedSession) return;
+    const { record, waveformsByEventId } = deletedSession;
+    deletedSession = null;
+    waveformsByEventId.forEach((waveform, eventId) => repository.saveWaveform(eventId, waveform));
+    await repository.saveRecord(record);
+    publishChange();
+  }
+
   return {
     ...recorder,
     store,
@@ -63,6 +85,9 @@ export function createSleepService({ storage, settings }: Dependencies): SleepSe
     readSessionDetail,
     readSessions: repository.readSessions,
     readWaveform: repository.readWaveform,
+    // An overlapping call would copy a partly deleted session for Undo.
+    deleteSession: (reference) => enqueue('deletion', () => deleteSession(reference)),
+    undoDeleteSession: () => enqueue('deletion', undoDeleteSession),
 
     load() {
       deletedSession = null;
@@ -73,25 +98,6 @@ export function createSleepService({ storage, settings }: Dependencies): SleepSe
       const changes = { id: eventId, note: eventNoteSchema.parse(note) };
       if (updateActiveEvent(changes)) return;
       await repository.updateEvent(sessionId, changes);
-      publishChange();
-    },
-
-    async deleteSession(reference) {
-      const record = await readSession(reference);
-      if (!record) throw new Error(`No readable month lists sessionId "${reference.sessionId}".`);
-      if (record.session.state === 'active') throw new Error(`sessionId "${reference.sessionId}" is active.`);
-      const waveformsByEventId = await readWaveforms(record);
-      await repository.deleteRecord(record);
-      deletedSession = { record, waveformsByEventId };
-      publishChange();
-    },
-
-    async undoDeleteSession() {
-      if (!deletedSession) return;
-      const { record, waveformsByEventId } = deletedSession;
-      deletedSession = null;
-      waveformsByEventId.forEach((waveform, eventId) => repository.saveWaveform(eventId, waveform));
-      await repository.saveRecord(record);
       publishChange();
     },
   };

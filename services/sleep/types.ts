@@ -78,7 +78,7 @@ export interface SleepService extends SessionRecorder {
   readWaveform(eventId: string): Promise<EventWaveform | null>;
   /** Rejects if `note` is longer than `MAX_NOTE_LENGTH` or the session's events are unreadable. */
   saveEventNote(sessionId: string, eventId: string, note: string): Promise<void>;
-  /** Removes the session with its segments, events, trend points and waveforms. Rejects for the active session. */
+  /** Removes the session with its children and waveforms. Rejects for the active session. A repeated call does nothing. */
   deleteSession(reference: SessionReference): Promise<void>;
   /** Writes back the session that was deleted last, if there is one. */
   undoDeleteSession(): Promise<void>;

@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '@/adapters/keyValueStorage/types';
 import { getCollectionKey, type Collection } from './collection';
 import { createWriteQueue } from './writeQueue';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const POINTER_KEY = 'lulltide:pointer';
 const FIRST_GENERATION = 1;

@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns';
 
 import type { Report } from '@/domain/report/types';
 import { countEventsByType } from '@/domain/sleep/events';
-import { countAwakenings, getDurationMs } from '@/domain/sleep/segments';
+import { getDurationMs } from '@/domain/sleep/segments';
 import { EVENT_LABELS } from '@/utils/eventLabels';
 import { formatCount, formatDate, formatMinutes, formatTemperature, formatTime, UNKNOWN_VALUE } from '@/utils/format';
 import { formatDuration } from '@/utils/sleepLabels';
@@ -63,14 +63,14 @@ function renderTiles({ scope, period, sessions, dailyAverageMinutes }: Report): 
 }
 
 function getFactRows({ scope, period, sessions, days }: Report, { tempUnit }: ReportFormat): string[][] {
-  const { usualBpm, usualTempC, breathingAlarms, segments } = period;
+  const { usualBpm, usualTempC, breathingAlarms, awakenings } = period;
   const alarmCounts = countEventsByType(breathingAlarms);
   const recordedDayCount = days.filter(({ asleepMinutes }) => asleepMinutes !== null).length;
   return [
     scope === 'session'
       ? ['Session', SESSION_STATE_LABELS[sessions[0].state]]
       : ['Recorded', `${formatCount(sessions.length, 'session')}, on ${recordedDayCount} of ${days.length} days`],
-    ['Awakenings', String(countAwakenings(segments))],
+    ['Awakenings', String(awakenings)],
     ['Median breathing rate', usualBpm ? `${usualBpm.median} breaths per minute` : 'Not recorded'],
     [
       'Alarms by type',

@@ -42,6 +42,23 @@ describe('sleep per day', () => {
   });
 });
 
+describe('awakenings', () => {
+  it('add up those of the sessions when one ends awake and the next starts awake', () => {
+    const { period, sessions } = createWeekReport([
+      createRecord('2027-01-06T20:00', '2027-01-06T23:00', { changes: [['2027-01-06T22:55', 'awake']] }),
+      createRecord('2027-01-06T23:30', '2027-01-07T01:00', { changes: [['2027-01-06T23:30', 'awake']] }),
+    ]);
+
+    expect(period.awakenings).toBe(sessions[0].awakenings + sessions[1].awakenings);
+  });
+
+  it('leave out one that began before the range', () => {
+    const record = createRecord('2027-01-04T22:00', '2027-01-05T01:00', { changes: [['2027-01-04T23:00', 'awake']] });
+
+    expect(createWeekReport([record]).period.awakenings).toBe(0);
+  });
+});
+
 describe('the usual breathing rate', () => {
   it('leaves out the lowest and highest tenth', () => {
     const bpms = [5, ...Array.from({ length: 18 }, (_, index) => 30 + index), 110];

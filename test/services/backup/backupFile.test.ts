@@ -114,7 +114,7 @@ describe('a refused file', () => {
     ['a large file without a line break', 'foreignFile', () => 'x'.repeat(5 * MAX_LINE_BYTES)],
     ['a newer version', 'newerVersion', (text) => text.replace('"version":1', '"version":2')],
     ['a file cut within a line', 'truncated', (text) => text.slice(0, -100)],
-    ['a file cut after a line', 'truncated', (text) => text.replace(/.*\n$/, '')],
+    ['a file cut after a line', 'truncated', (text) => text.slice(0, text.lastIndexOf('{"entryCount"'))],
     ['a header alone', 'truncated', (text) => text.split('\n')[0]],
   ];
   const CONTENT_REFUSALS: typeof QUICK_REFUSALS = [

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
 
-import { HOUR_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { createFakeAudioFile } from '@/test/fakes/fakeAudioPlayer';
 
 import {
@@ -124,6 +124,28 @@ describe('restoreBackup', () => {
     const { sessions } = await newPhone.sleep.readSessions({ startAt: NOW, endAt: Date.now() });
     expect(sessions.map(({ state }) => state)).toEqual(['interrupted']);
     expect(newPhone.monitoring.store.getState().isMonitoring).toBe(false);
+  });
+
+  it('restores an active session whose totals match its segments if it was saved during the backup', async () => {
+    const oldPhone = await launchPhone({ dayCount: 1 });
+    oldPhone.monitoring.start();
+    await jest.advanceTimersByTimeAsync(130_000);
+    const { getItem } = oldPhone.keyValueStorage;
+    oldPhone.keyValueStorage.getItem = async (key) => {
+      // The months are read after the segments and before the open list.
+      if (key.endsWith('sessions/2027-01')) {
+        oldPhone.sleep.recordTick(Date.now() + MINUTE_MS, null);
+        await jest.advanceTimersByTimeAsync(0);
+      }
+      return getItem(key);
+    };
+    const newPhone = await launchPhone();
+
+    await restoreBackupText(newPhone, await createBackupText(oldPhone));
+
+    const { sessions } = await newPhone.sleep.readSessions({ startAt: NOW, endAt: Date.now() });
+    const { segments } = await newPhone.sleep.readSessionDetail(sessions[0]);
+    expect(sessions[0].endAt).toBe(segments.at(-1).endAt);
   });
 
   it('leaves the existing data intact whichever write fails', async () => {

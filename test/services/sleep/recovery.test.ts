@@ -121,14 +121,23 @@ describe('a kill between any two writes', () => {
   });
 });
 
-test.each([0, 1, 2, 3, 4])(
-  'a kill after %i writes of a deletion leaves the session whole or unlisted',
-  async (writeCount) => {
+describe('a kill during a deletion', () => {
+  async function relaunchAfterKilledDeletion(writeCount: number) {
     const { sleep, keyValueStorage, values } = await launchSleep();
     const reference = await recordSession(sleep, START_AT, getTimeAfter(3), [APNEA]);
-    const wholeNight = await readNight(sleep);
+    const valuesBefore = new Map(values);
     keyValueStorage.remainingWriteCount = writeCount;
     await sleep.deleteSession(reference);
-    expect(await readNight((await launchSleep(values)).sleep)).toEqual(writeCount === 0 ? wholeNight : []);
-  },
-);
+    return { valuesBefore, valuesAfter: (await launchSleep(values)).values };
+  }
+
+  test('leaves the session whole if nothing was written', async () => {
+    const { valuesBefore, valuesAfter } = await relaunchAfterKilledDeletion(0);
+    expect(valuesAfter).toEqual(valuesBefore);
+  });
+
+  test.each([1, 2, 3, 4, 5, 6])('after %i writes is completed by the next launch', async (writeCount) => {
+    const { valuesAfter } = await relaunchAfterKilledDeletion(writeCount);
+    expect([...valuesAfter.keys()]).toEqual(['lulltide:pointer']);
+  });
+});

@@ -176,6 +176,18 @@ describe('deleting', () => {
     expect(parseValues()).toEqual(expectedValues);
   });
 
+  test('is undone whole after a second call at any point of the first', async () => {
+    for (let delayCount = 0; delayCount < 100; delayCount += 5) {
+      const { sleep, reference } = await launchWithEndedApnea();
+      const expectedNight = await readNight(sleep);
+      const firstCall = sleep.deleteSession(reference);
+      for (let index = 0; index < delayCount; index += 1) await Promise.resolve();
+      await Promise.all([firstCall, sleep.deleteSession(reference)]);
+      await sleep.undoDeleteSession();
+      expect(await readNight(sleep)).toEqual(expectedNight);
+    }
+  });
+
   test('cannot be undone after all data has been deleted', async () => {
     const { sleep, storage, reference } = await launchWithEndedApnea();
     await sleep.deleteSession(reference);
