@@ -51,6 +51,13 @@ export function createExpoFileAccess(): FileAccess {
   const storageDirectory = new Directory(Paths.document, 'files');
   // An exported file outlives the share sheet, because the receiving app may read it later.
   const exportDirectory = new Directory(Paths.cache, 'exports');
+  // expo-document-picker never deletes its copies, so they are deleted at each launch.
+  const pickerDirectory = new Directory(Paths.cache, 'DocumentPicker');
+  try {
+    deleteIfPresent(pickerDirectory);
+  } catch (error) {
+    console.warn('The copies of picked files could not be deleted.', error);
+  }
 
   return {
     pickFiles,
@@ -86,6 +93,7 @@ export function createExpoFileAccess(): FileAccess {
     async deleteAllFiles() {
       deleteIfPresent(storageDirectory);
       deleteIfPresent(exportDirectory);
+      deleteIfPresent(pickerDirectory);
     },
   };
 }

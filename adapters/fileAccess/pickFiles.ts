@@ -1,9 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import type { FileAccess } from './types';
 
 export const pickFiles: FileAccess['pickFiles'] = async ({ mimeTypes, allowMultiple }) => {
-  // The picker's own cache copy blocks Android's main thread, doubles the space needed and has no progress.
-  const { assets } = await getDocumentAsync({ type: mimeTypes, multiple: allowMultiple, copyToCacheDirectory: false });
+  // iOS deletes a picked file after about a minute, which a restore outlasts, unless it is copied to the cache.
+  // Android keeps it readable, and the copy there would block the main thread and double the space needed.
+  const copyToCacheDirectory = Platform.OS === 'ios';
+  const { assets } = await getDocumentAsync({ type: mimeTypes, multiple: allowMultiple, copyToCacheDirectory });
   return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, sizeBytes: size ?? null }));
 };

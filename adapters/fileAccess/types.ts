@@ -21,6 +21,6 @@ export interface FileAccess {
   shareText(options: { fileName: string; mimeType: string; chunks: AsyncIterable<string> }): Promise<void>;
   /** Prints `html` to an exported PDF and opens the share sheet. */
   sharePdf(options: { fileName: string; html: string }): Promise<void>;
-  /** Deletes every stored and exported file. */
+  /** Deletes every stored and exported file, and the picker's copies. */
   deleteAllFiles(): Promise<void>;
 }

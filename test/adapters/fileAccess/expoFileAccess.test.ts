@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { createExpoFileAccess } from '@/adapters/fileAccess/expoFileAccess';
 import type { PickedFile } from '@/adapters/fileAccess/types';
@@ -18,6 +19,12 @@ function createPickedFile(name: string, text: string): PickedFile {
   const file = new File(Paths.cache, name);
   file.write(text);
   return { uri: file.uri, name, sizeBytes: file.size };
+}
+
+function createPickerCopy(): File {
+  const file = new File(Paths.cache, 'DocumentPicker', '7F3A.jsonl');
+  file.create({ intermediates: true });
+  return file;
 }
 
 function getSharedFile(): File {
@@ -44,6 +51,16 @@ describe('pickFiles', () => {
   test('returns no files when cancelled', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
     expect(await fileAccess.pickFiles(pickerOptions)).toEqual([]);
+  });
+
+  test.each([
+    ['ios', true],
+    ['android', false],
+  ] as const)('on %s passes copyToCacheDirectory %s', async (os, copyToCacheDirectory) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+    await fileAccess.pickFiles(pickerOptions);
+    expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ copyToCacheDirectory }));
   });
 
   test('returns a null size when the provider gives none', async () => {
@@ -115,4 +132,18 @@ test('deleteAllFiles deletes stored and exported files', async () => {
   await shareChunks(['text']);
   await fileAccess.deleteAllFiles();
   expect([fileAccess.getStoredFileUri('id.mp3'), getSharedFile().exists]).toEqual([null, false]);
+});
+
+describe("the picker's copy of a file", () => {
+  test('is deleted by the next launch', () => {
+    const file = createPickerCopy();
+    createExpoFileAccess();
+    expect(file.exists).toBe(false);
+  });
+
+  test('is deleted by deleteAllFiles', async () => {
+    const file = createPickerCopy();
+    await fileAccess.deleteAllFiles();
+    expect(file.exists).toBe(false);
+  });
 });
