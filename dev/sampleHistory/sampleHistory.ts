@@ -22,13 +22,12 @@ import {
 import { getCollectionKey, type Collection } from '@/services/storage/collection';
 import { getMonthPartition, getMonthPartitions } from '@/services/storage/monthPartitions';
 import { getPagePartition, splitIntoPages, type PagedCollection } from '@/services/storage/pagedList';
+import type { StoredEntry } from '@/services/storage/storageService';
 
 import { createSampleRandom, type SampleRandom } from './sampleRandom';
 import { planSessions } from './sampleSchedule';
 import { createSampleSession } from './sampleSession';
 import { createSampleWaveform } from './sampleWaveform';
-
-type Entry = readonly [key: string, value: unknown];
 
 const BABY_ID = 'sample-baby';
 const AGE_DAYS_AT_FIRST_SESSION = 1;
@@ -36,11 +35,11 @@ const MIN_AGE_DAYS = 75;
 const FEED_DELAY_MS = 4 * MINUTE_MS;
 const FEED_NOTES = ['', '', 'Left side, 15 min', 'Right side, 12 min', 'Both sides', '90 ml', '120 ml'];
 
-function createEntry<Value>(collection: Collection<Value>, value: Value, partition?: string): Entry {
+function createEntry<Value>(collection: Collection<Value>, value: Value, partition?: string): StoredEntry {
   return [getCollectionKey(collection, partition), value];
 }
 
-function createPageEntries<Item>(collection: PagedCollection<Item>, items: Item[], listId: string): Entry[] {
+function createPageEntries<Item>(collection: PagedCollection<Item>, items: Item[], listId: string): StoredEntry[] {
   return splitIntoPages(items, collection.pageSize).map((page, index) =>
     createEntry(collection, page, getPagePartition(listId, index)),
   );
@@ -50,7 +49,7 @@ function appendToList<Item>(lists: Map<string, Item[]>, key: string, item: Item)
   lists.set(key, [...(lists.get(key) ?? []), item]);
 }
 
-function createProfileEntries(dayCount: number, endAt: number): Entry[] {
+function createProfileEntries(dayCount: number, endAt: number): StoredEntry[] {
   const createdAt = subDays(endAt, dayCount).getTime();
   const bornAt = subDays(endAt, Math.max(MIN_AGE_DAYS, dayCount + AGE_DAYS_AT_FIRST_SESSION));
   const birthDate = formatISO(bornAt, { representation: 'date' });
@@ -74,7 +73,7 @@ function createProfileEntries(dayCount: number, endAt: number): Entry[] {
   ];
 }
 
-function* createChildEntries(record: SessionRecord, random: SampleRandom): Generator<Entry> {
+function* createChildEntries(record: SessionRecord, random: SampleRandom): Generator<StoredEntry> {
   const { session, segments, events, trendPoints } = record;
   for (const event of events.filter(isBreathingAlarm)) {
     yield createEntry(waveformsCollection, createSampleWaveform(event, random), event.id);
@@ -89,7 +88,7 @@ function* createChildEntries(record: SessionRecord, random: SampleRandom): Gener
  * Yields the keys and values of a baby, the paired simulated mat, reminders, and `dayCount` days of sessions and feeds
  * that end before `endAt`. Each day is seeded by its date, so a longer history ends with the same days as a shorter one.
  */
-export function* createSampleHistory({ dayCount, endAt }: { dayCount: number; endAt: number }): Generator<Entry> {
+export function* createSampleHistory({ dayCount, endAt }: { dayCount: number; endAt: number }): Generator<StoredEntry> {
   const { slowBpm, fastBpm, apneaSeconds } = DEFAULT_SETTINGS;
   const header = {
     babyId: BABY_ID,

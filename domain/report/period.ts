@@ -6,7 +6,7 @@ import { getSessionRange } from '@/domain/sleep/session';
 import { getTrendValues } from '@/domain/sleep/trend';
 import type { SessionRecord, TimeRange } from '@/domain/sleep/types';
 
-import type { ReportPeriod, UsualRange } from './types';
+import type { ReportPeriod, Percentiles } from './types';
 
 /** Returns the part of `range` within `bounds`. Its duration is not positive if they do not overlap. */
 export function clipRange<Range extends TimeRange>(range: Range, bounds: TimeRange): Range {
@@ -18,7 +18,7 @@ function isInRange(at: number, { startAt, endAt }: TimeRange): boolean {
 }
 
 /** Uses nearest-rank percentiles, so each figure is one of `values`. Returns null without values. */
-function getUsualRange(values: readonly number[]): UsualRange | null {
+function getPercentiles(values: readonly number[]): Percentiles | null {
   if (values.length === 0) return null;
   const sortedValues = Float64Array.from(values).sort();
   const getPercentile = (percent: number): number => sortedValues[Math.ceil((percent * values.length) / 100) - 1];
@@ -57,7 +57,7 @@ export function summarizePeriod(
     feeds: feeds.filter(({ at }) => isInRange(at, range)),
     watchedMs: sumDurationMs(segments, 'asleep') + sumDurationMs(segments, 'awake'),
     unmonitoredMs: Math.max(0, getDurationMs(range) - monitoredMs),
-    usualBpm: getUsualRange(getTrendValues(trendPoints, 'bpm')),
-    usualTempC: getUsualRange(getTrendValues(trendPoints, 'tempC')),
+    bpmPercentiles: getPercentiles(getTrendValues(trendPoints, 'bpm')),
+    tempCPercentiles: getPercentiles(getTrendValues(trendPoints, 'tempC')),
   };
 }

@@ -1,3 +1,4 @@
+import type { BreathingLimits } from '@/domain/breathing/types';
 import { getDailyAverageMinutes, getSleepDays } from '@/domain/sleep/days';
 import type { Gap } from '@/domain/sleep/gaps';
 import { getDurationMs } from '@/domain/sleep/segments';
@@ -5,7 +6,7 @@ import { getSessionRange } from '@/domain/sleep/session';
 import type { SleepSession } from '@/domain/sleep/types';
 
 import { clipRange, summarizePeriod } from './period';
-import type { BreathingLimits, GapTotal, LimitsPeriod, Report, ReportSource } from './types';
+import type { GapTotal, LimitsPeriod, Report, ReportSource } from './types';
 
 /** One entry per cause, longest total first. */
 function getGapTotals(gaps: readonly Gap[]): GapTotal[] {

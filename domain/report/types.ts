@@ -1,3 +1,4 @@
+import type { BreathingLimits } from '@/domain/breathing/types';
 import type { FeedLog } from '@/domain/feeding/types';
 import type { Baby } from '@/domain/settings/baby';
 import type { Gap, GapCause } from '@/domain/sleep/gaps';
@@ -9,8 +10,6 @@ import type {
   TimeRange,
   TrendPoint,
 } from '@/domain/sleep/types';
-
-export type BreathingLimits = SleepSession['limits'];
 
 /** Everything that a report is derived from. */
 export interface ReportSource {
@@ -29,7 +28,7 @@ export interface ReportSource {
 }
 
 /** `low` and `high` are the 10th and 90th percentiles. */
-export interface UsualRange {
+export interface Percentiles {
   low: number;
   median: number;
   high: number;
@@ -47,8 +46,8 @@ export interface ReportPeriod extends TimeRange {
   watchedMs: number;
   /** Time outside every session. */
   unmonitoredMs: number;
-  usualBpm: UsualRange | null;
-  usualTempC: UsualRange | null;
+  bpmPercentiles: Percentiles | null;
+  tempCPercentiles: Percentiles | null;
 }
 
 export interface ReportDay extends ReportPeriod {

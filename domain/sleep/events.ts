@@ -4,14 +4,16 @@ import type { BreathEvent, EventType, SleepSession } from './types';
 
 export const MAX_NOTE_LENGTH = 140;
 
+export const BREATHING_ALARM_TYPES: readonly EventType[] = ['apnea', 'slow', 'fast'];
+
 /** Every type but `wake`, which is reported as an awakening. Most serious first. */
-export const ALARM_TYPES: readonly EventType[] = ['apnea', 'slow', 'fast', 'disconnect', 'battery'];
+export const ALARM_TYPES: readonly EventType[] = [...BREATHING_ALARM_TYPES, 'disconnect', 'battery'];
 
 export const eventNoteSchema = z.string().trim().max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`);
 
 /** Breathing alarms are the events that have a waveform. */
 export function isBreathingAlarm({ type }: { type: EventType }): boolean {
-  return type === 'apnea' || type === 'slow' || type === 'fast';
+  return BREATHING_ALARM_TYPES.includes(type);
 }
 
 export function countEventsByType(events: readonly BreathEvent[]): SleepSession['eventCounts'] {

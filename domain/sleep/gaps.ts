@@ -21,9 +21,14 @@ export function getUnwatchedMs(session: SleepSession): number {
   return session.offMatMs + session.noSignalMs;
 }
 
-/** The share of the sessions' time outside gaps, rounded down so that only sessions without a gap give 100. */
+/** Rounded down, so that only a time without a gap gives 100. */
+export function calculateWatchedPercent(watchedMs: number, totalMs: number): number {
+  return watchedMs > 0 ? Math.floor((100 * watchedMs) / totalMs) : 0;
+}
+
+/** The share of the sessions' time outside gaps. */
 export function getWatchedPercent(sessions: readonly SleepSession[]): number {
   const totalMs = sessions.reduce((sum, session) => sum + (session.recordedUntilAt - session.startAt), 0);
   const unwatchedMs = sessions.reduce((sum, session) => sum + getUnwatchedMs(session), 0);
-  return totalMs === 0 ? 0 : Math.max(0, Math.floor((100 * (totalMs - unwatchedMs)) / totalMs));
+  return calculateWatchedPercent(totalMs - unwatchedMs, totalMs);
 }

@@ -19,4 +19,4 @@ export const queueCollection: Collection<string[]> = { name: 'queue', schema: z.
 export const playerCollection: Collection<PlayerState> = { name: 'player', schema: playerStateSchema };
 
 /** A backup holds none of these, so a restore carries them over. Files that no track lists are deleted on load. */
-export const audioCollections: Collection[] = [tracksCollection, queueCollection, playerCollection];
+export const AUDIO_COLLECTIONS: Collection[] = [tracksCollection, queueCollection, playerCollection];

@@ -1,4 +1,4 @@
-import { audioCollections } from '@/services/audio/audioRepository';
+import { AUDIO_COLLECTIONS } from '@/services/audio/audioRepository';
 import { feedsCollection, remindersCollection } from '@/services/feeding/feedingRepository';
 import { matCollection } from '@/services/mat/matRepository';
 import { babyCollection, settingsCollection } from '@/services/settings/settingsRepository';
@@ -10,7 +10,7 @@ export const SINGLE_VALUE_COLLECTIONS: Collection[] = [babyCollection, settingsC
 export const PARTITIONED_COLLECTIONS: Collection[] = [feedsCollection, ...SLEEP_COLLECTIONS];
 
 /** Collections that describe this phone. A backup leaves them out and a restore keeps them. */
-export const DEVICE_COLLECTIONS: Collection[] = [matCollection, ...audioCollections];
+export const DEVICE_COLLECTIONS: Collection[] = [matCollection, ...AUDIO_COLLECTIONS];
 
 export function findBackupCollection(key: string): Collection | undefined {
   return (

@@ -6,7 +6,7 @@ import { createSessionsInRangeCollection, sessionsCollection } from './sleepRepo
 import type { SessionList } from './types';
 
 /**
- * The lists of sessions. Storage never overwrites an unreadable key, so each list has a spare key that takes its writes
+ * The lists of sessions. Storage never overwrites an unreadable key, so each list has a fallback key that takes its writes
  * while the primary key is unreadable. A list is the union of the two. Callers run one change at a time.
  */
 export interface SessionListRepository {
@@ -44,7 +44,7 @@ export function createSessionListRepository(storage: StorageService): SessionLis
 
   function readSlots(partitions: readonly string[], range?: TimeRange): Promise<Slot[]> {
     const collection = range ? createSessionsInRangeCollection(range) : sessionsCollection;
-    const slotPartitions = partitions.flatMap((partition) => [partition, `${partition}.spare`]);
+    const slotPartitions = partitions.flatMap((partition) => [partition, `${partition}.fallback`]);
     return Promise.all(slotPartitions.map((partition) => readSlot(collection, partition)));
   }
 

@@ -6,7 +6,6 @@ import {
   eventWaveformSchema,
   sleepSegmentSchema,
   sleepSessionSchema,
-  type BreathEvent,
   type EventWaveform,
   type SleepSegment,
   type SleepSession,
@@ -38,7 +37,7 @@ function isTrendTuple(value: unknown): value is TrendTuple {
 // Three years have a million trend points, and `z.tuple` is many times slower than a type guard.
 const trendSchema = z.custom<TrendTuple[]>((value) => Array.isArray(value) && value.every(isTrendTuple));
 
-/** Partitions: `open` and one per UTC month, each with a `.spare` partition (see sessionListRepository.ts). */
+/** Partitions: `open` and one per UTC month, each with a `.fallback` partition (see sessionListRepository.ts). */
 export const sessionsCollection: Collection<SleepSession[]> = { name: 'sessions', schema: z.array(sleepSessionSchema) };
 // These three have one list per session id. A full page has at most about 4 KB.
 export const segmentsCollection = createPagedCollection('segments', z.array(segmentTupleSchema), 40);

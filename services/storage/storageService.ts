@@ -13,7 +13,7 @@ const FIRST_GENERATION = 1;
 const versionSchema = z.object({ formatVersion: z.int() });
 const pointerSchema = versionSchema.extend({ generation: z.int() });
 
-type StoredEntry = readonly [key: string, value: unknown];
+export type StoredEntry = readonly [key: string, value: unknown];
 
 export interface StorageState {
   status: 'closed' | 'open' | 'newerFormat' | 'unreadable';

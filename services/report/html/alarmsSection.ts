@@ -53,8 +53,8 @@ export async function renderAlarmsSection(
   for (const [index, alarm] of alarms.entries()) {
     const heading = `${index + 1}. ${EVENT_LABELS[alarm.type]} · ${formatDayAndTime(alarm.raisedAt, reportFormat)}`;
     const chart = await renderStoredWaveform(alarm, readWaveform);
-    articles.push(markup`<article class="alarm whole">
-      <div class="spread"><h3>${heading}</h3>${renderNote(formatAlarmDetails(alarm))}</div>
+    articles.push(markup`<article class="alarm avoid-break">
+      <div class="space-between"><h3>${heading}</h3>${renderNote(formatAlarmDetails(alarm))}</div>
       ${chart}
       ${alarm.note !== '' && markup`<p>Parent’s note: ${renderUserText(alarm.note)}</p>`}
     </article>`);

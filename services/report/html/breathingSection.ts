@@ -79,7 +79,7 @@ function renderDaysChart(report: Report): Content {
   );
   const { scaleY, grid } = createBpmAxis(
     report,
-    days.map(({ usualBpm }) => usualBpm?.high ?? 0),
+    days.map(({ bpmPercentiles }) => bpmPercentiles?.high ?? 0),
   );
   const labelY = PLOT.bottom + LABEL_HEIGHT;
   const wholeDayLimits = report.limitsPeriods.map(({ startAt, endAt, limits }) => ({
@@ -87,12 +87,12 @@ function renderDaysChart(report: Report): Content {
     startAt: getDayRange(startAt).startAt,
     endAt: getDayRange(endAt - 1).endAt,
   }));
-  const columns = days.map(({ startAt, usualBpm }) => {
+  const columns = days.map(({ startAt, bpmPercentiles }) => {
     const x = scaleX((startAt + getDayRange(startAt).endAt) / 2);
     return [
       renderLabel(format(startAt, days.length > MAX_NAMED_DAY_COUNT ? 'd' : 'EEE d'), x, labelY, 'middle'),
-      usualBpm &&
-        markup`<path class="range" d="M${x} ${scaleY(usualBpm.low)}h-4V${scaleY(usualBpm.high)}h8V${scaleY(usualBpm.low)}"/><circle cx="${x}" cy="${scaleY(usualBpm.median)}" r="2"/>`,
+      bpmPercentiles &&
+        markup`<path class="range" d="M${x} ${scaleY(bpmPercentiles.low)}h-4V${scaleY(bpmPercentiles.high)}h8V${scaleY(bpmPercentiles.low)}"/><circle cx="${x}" cy="${scaleY(bpmPercentiles.median)}" r="2"/>`,
     ];
   });
 
@@ -109,7 +109,7 @@ function renderDaysChart(report: Report): Content {
 }
 
 export function renderBreathingSection(report: Report, reportFormat: ReportFormat): Markup {
-  if (report.period.usualBpm === null)
+  if (report.period.bpmPercentiles === null)
     return renderSection('Breathing rate', markup`<p>No breathing rate was recorded.</p>`);
   return renderSection(
     'Breathing rate',

@@ -1,6 +1,6 @@
 import { differenceInDays, differenceInMonths, format, parseISO } from 'date-fns';
 
-import type { UsualRange } from '@/domain/report/types';
+import type { Percentiles } from '@/domain/report/types';
 import type { TempUnit } from '@/domain/settings/settings';
 import { formatCount, formatTime, UNKNOWN_VALUE } from '@/utils/format';
 
@@ -27,8 +27,8 @@ export function formatBounds(low: number | string, high: number | string): strin
   return low === high ? String(low) : `${low}–${high}`;
 }
 
-export function formatUsualBpm(usualBpm: UsualRange | null): string {
-  return usualBpm ? formatBounds(usualBpm.low, usualBpm.high) : UNKNOWN_VALUE;
+export function formatBpmPercentiles(bpmPercentiles: Percentiles | null): string {
+  return bpmPercentiles ? formatBounds(bpmPercentiles.low, bpmPercentiles.high) : UNKNOWN_VALUE;
 }
 
 /** "9 days", "7 weeks" or "14 months". */

@@ -25,7 +25,7 @@ export function renderUserText(text: string): Markup {
 }
 
 export function renderSection(title: string, body: Content, { canSplit = false } = {}): Markup {
-  return markup`<section class="${canSplit ? '' : 'whole'}"><h2>${title}</h2>${body}</section>`;
+  return markup`<section class="${canSplit ? '' : 'avoid-break'}"><h2>${title}</h2>${body}</section>`;
 }
 
 export function renderNote(text: Content): Markup {

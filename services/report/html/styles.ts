@@ -12,8 +12,8 @@ h2 { margin-bottom: 5pt; padding-bottom: 2pt; border-bottom: 1pt solid #000; fon
 h3 { font-size: 10pt; }
 bdi { overflow-wrap: anywhere; }
 section { margin-top: 14pt; }
-.whole, tr { break-inside: avoid; page-break-inside: avoid; }
-.spread { display: flex; justify-content: space-between; align-items: baseline; }
+.avoid-break, tr { break-inside: avoid; page-break-inside: avoid; }
+.space-between { display: flex; justify-content: space-between; align-items: baseline; }
 .brand { font-size: 12pt; font-weight: 700; }
 .name { margin-top: 6pt; font-size: 14pt; font-weight: 700; }
 .notice { margin-top: 8pt; padding: 6pt 8pt; border: 1pt solid #000; border-radius: 4pt; }

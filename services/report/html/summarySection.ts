@@ -1,18 +1,18 @@
 import { parseISO } from 'date-fns';
 
 import type { Report } from '@/domain/report/types';
-import { countEventsByType } from '@/domain/sleep/events';
+import { BREATHING_ALARM_TYPES, countEventsByType } from '@/domain/sleep/events';
+import { calculateWatchedPercent } from '@/domain/sleep/gaps';
 import { getDurationMs } from '@/domain/sleep/segments';
 import { EVENT_LABELS } from '@/utils/eventLabels';
 import { formatCount, formatDate, formatMinutes, formatTemperature, formatTime, UNKNOWN_VALUE } from '@/utils/format';
 import { formatDuration } from '@/utils/sleepLabels';
 
-import { formatAge, formatUsualBpm, type ReportFormat } from './formatters';
+import { formatAge, formatBpmPercentiles, type ReportFormat } from './formatters';
 import { markup, renderNote, renderSection, renderTable, renderUserText, type Markup } from './markup';
 
 export const REPORT_TITLE = 'Sleep and breathing report';
 
-const BREATHING_ALARM_TYPES = ['apnea', 'slow', 'fast'] as const;
 const SESSION_STATE_LABELS = {
   active: 'Still running when this report was made',
   ended: 'Ended',
@@ -30,7 +30,7 @@ function formatPeriod({ scope, period, days }: Report, { uses24HourClock }: Repo
 export function renderHeader(report: Report, reportFormat: ReportFormat): Markup {
   const { baby, period, isComplete } = report;
   return markup`<header>
-    <div class="spread"><h1>${REPORT_TITLE}</h1><span class="brand">Lulltide</span></div>
+    <div class="space-between"><h1>${REPORT_TITLE}</h1><span class="brand">Lulltide</span></div>
     ${baby && markup`<p class="name">${renderUserText(baby.name)}</p><p>Born ${formatDate(parseISO(baby.birthDate))}, aged ${formatAge(baby.birthDate, period.endAt)} at the end of this period</p>`}
     <p>${formatPeriod(report, reportFormat)}</p>
     <p class="notice"><strong>Lulltide is not a medical device.</strong> This report describes what a sensor mat recorded at home and what the parent entered. The readings have not been clinically validated, and they are not a diagnosis or medical advice.</p>
@@ -45,14 +45,14 @@ function renderTile(label: string, value: string | number, detail: string): Mark
 function renderTiles({ scope, period, sessions, dailyAverageMinutes }: Report): Markup {
   const asleepMinutes = scope === 'session' ? sessions[0].asleepMinutes : dailyAverageMinutes;
   const isWatched = period.watchedMs > 0;
-  const watchedPercent = isWatched ? Math.floor((100 * period.watchedMs) / getDurationMs(period)) : 0;
+  const watchedPercent = calculateWatchedPercent(period.watchedMs, getDurationMs(period));
   return markup`<div class="tiles">${[
     renderTile(
       'Asleep on the mat',
       asleepMinutes === null ? UNKNOWN_VALUE : formatMinutes(asleepMinutes),
       scope === 'session' ? 'in this session' : 'per recorded day',
     ),
-    renderTile('Usual breathing rate', formatUsualBpm(period.usualBpm), 'breaths per minute'),
+    renderTile('Usual breathing rate', formatBpmPercentiles(period.bpmPercentiles), 'breaths per minute'),
     renderTile(
       'Breathing alarms',
       isWatched || period.breathingAlarms.length > 0 ? period.breathingAlarms.length : UNKNOWN_VALUE,
@@ -63,7 +63,7 @@ function renderTiles({ scope, period, sessions, dailyAverageMinutes }: Report): 
 }
 
 function getFactRows({ scope, period, sessions, days }: Report, { tempUnit }: ReportFormat): string[][] {
-  const { usualBpm, usualTempC, breathingAlarms, awakenings } = period;
+  const { bpmPercentiles, tempCPercentiles, breathingAlarms, awakenings } = period;
   const alarmCounts = countEventsByType(breathingAlarms);
   const recordedDayCount = days.filter(({ asleepMinutes }) => asleepMinutes !== null).length;
   return [
@@ -71,15 +71,15 @@ function getFactRows({ scope, period, sessions, days }: Report, { tempUnit }: Re
       ? ['Session', SESSION_STATE_LABELS[sessions[0].state]]
       : ['Recorded', `${formatCount(sessions.length, 'session')}, on ${recordedDayCount} of ${days.length} days`],
     ['Awakenings', String(awakenings)],
-    ['Median breathing rate', usualBpm ? `${usualBpm.median} breaths per minute` : 'Not recorded'],
+    ['Median breathing rate', bpmPercentiles ? `${bpmPercentiles.median} breaths per minute` : 'Not recorded'],
     [
       'Alarms by type',
       BREATHING_ALARM_TYPES.map((type) => `${EVENT_LABELS[type]}: ${alarmCounts[type] ?? 0}`).join(' · '),
     ],
     [
       'Usual room temperature',
-      usualTempC
-        ? `${formatTemperature(usualTempC.low, tempUnit)} to ${formatTemperature(usualTempC.high, tempUnit)}`
+      tempCPercentiles
+        ? `${formatTemperature(tempCPercentiles.low, tempUnit)} to ${formatTemperature(tempCPercentiles.high, tempUnit)}`
         : 'Not recorded',
     ],
   ];

@@ -1,28 +1,29 @@
-import type { BreathingLimits, Report, ReportDay } from '@/domain/report/types';
+import type { BreathingLimits } from '@/domain/breathing/types';
+import type { Report, ReportDay } from '@/domain/report/types';
 import { getDayRange } from '@/domain/sleep/days';
 import { formatMinutes, formatTime, UNKNOWN_VALUE } from '@/utils/format';
 import { formatDuration, GAP_CAUSE_LABELS } from '@/utils/sleepLabels';
 
-import { formatBounds, formatShortDay, formatUsualBpm, type ReportFormat } from './formatters';
+import { formatBounds, formatShortDay, formatBpmPercentiles, type ReportFormat } from './formatters';
 import { markup, renderNote, renderSection, renderTable, renderUserText, type Content, type Markup } from './markup';
 import { renderLegend, renderStrip } from './timeline';
 
 function getDayCells(day: ReportDay): Content[] {
-  const { startAt, segments, asleepMinutes, watchedMs, usualBpm, breathingAlarms } = day;
+  const { startAt, segments, asleepMinutes, watchedMs, bpmPercentiles, breathingAlarms } = day;
   if (asleepMinutes === null) return [formatShortDay(startAt), 'Not recorded', ...Array<string>(4).fill(UNKNOWN_VALUE)];
   return [
     formatShortDay(startAt),
     renderStrip(segments, getDayRange(startAt)),
     formatMinutes(asleepMinutes),
     formatDuration(watchedMs),
-    formatUsualBpm(usualBpm),
+    formatBpmPercentiles(bpmPercentiles),
     breathingAlarms.length,
   ];
 }
 
 export function renderDaysSection({ scope, days }: Report, { uses24HourClock }: ReportFormat): Markup {
   const axisLabels = uses24HourClock ? ['00:00', '12:00', '24:00'] : ['12 AM', '12 PM', '12 AM'];
-  const axis = markup`<div class="spread">${axisLabels.map((label) => markup`<span>${label}</span>`)}</div>`;
+  const axis = markup`<div class="space-between">${axisLabels.map((label) => markup`<span>${label}</span>`)}</div>`;
   const explanation =
     scope === 'session'
       ? 'Only this session is counted.'

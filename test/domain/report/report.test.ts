@@ -65,13 +65,13 @@ describe('the usual breathing rate', () => {
 
     const { period } = createWeekReport([createRecord('2027-01-06T20:00', '2027-01-06T21:00', { bpms })]);
 
-    expect(period.usualBpm).toEqual({ low: 30, median: 38, high: 46 });
+    expect(period.bpmPercentiles).toEqual({ low: 30, median: 38, high: 46 });
   });
 
   it('is unknown if no minute has a rate', () => {
     const { period } = createWeekReport([createRecord('2027-01-06T20:00', '2027-01-06T21:00', { bpms: [null] })]);
 
-    expect(period.usualBpm).toBeNull();
+    expect(period.bpmPercentiles).toBeNull();
   });
 });
 

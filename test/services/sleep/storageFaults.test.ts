@@ -53,9 +53,9 @@ describe('while writes fail', () => {
 
 describe.each([
   ['the month', [MONTH_KEY]],
-  ['the month and its spare', [MONTH_KEY, `${MONTH_KEY}.spare`]],
+  ['the month and its fallback', [MONTH_KEY, `${MONTH_KEY}.fallback`]],
   ['the open list', [OPEN_KEY]],
-  ['the open list and its spare', [OPEN_KEY, `${OPEN_KEY}.spare`]],
+  ['the open list and its fallback', [OPEN_KEY, `${OPEN_KEY}.fallback`]],
   ['the month and the open list', [MONTH_KEY, OPEN_KEY]],
 ])('with %s unreadable', (_, keys) => {
   async function recordTonight() {
