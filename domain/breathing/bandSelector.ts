@@ -2,8 +2,8 @@ import { createLowPassFilter, getLowPassDelaySec, type Filter } from './filters'
 import { createPeakFinder, type PeakFinder } from './peakFinder';
 import { createRhythmTracker, type RhythmTracker } from './rhythmTracker';
 
-/** Low-pass cutoffs, an octave apart. The first band passes 120 BPM; the others remove more of the heartbeat. */
-export const BAND_CUTOFFS_HZ = [2.3, 1.15, 0.575];
+/** Low-pass cutoffs. The first band passes 120 BPM; the others remove more of the heartbeat. */
+export const BAND_CUTOFFS_HZ = [2.5, 1.7, 1.15, 0.575];
 /** A band locks only to a rhythm whose period is at least this many periods of its cutoff. */
 const MINIMUM_PERIOD_RATIO = 1.3;
 /** A peak is clear when its rise is at least this multiple of the threshold. */

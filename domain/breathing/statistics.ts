@@ -1,3 +1,7 @@
+export function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
 /** Returns the difference of two positive values as a fraction of the larger one. */
 export function getRelativeDifference(first: number, second: number): number {
   return Math.abs(first - second) / Math.max(first, second);
@@ -5,6 +9,7 @@ export function getRelativeDifference(first: number, second: number): number {
 
 export interface SlidingQuantile {
   add(value: number): void;
+  clear(): void;
   getCount(): number;
   /** Requires at least one value. */
   getValue(): number;
@@ -34,6 +39,9 @@ export function createSlidingQuantile(windowSize: number, quantile: number): Sli
       }
       values.push(value);
       sortedValues.splice(findLowerBound(value), 0, value);
+    },
+    clear() {
+      values.length = sortedValues.length = 0;
     },
     getCount: () => values.length,
     getValue: () => sortedValues[Math.round(quantile * (sortedValues.length - 1))],
