@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { AlarmOverlay } from '@/components/alarm/AlarmOverlay';
 import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
+import { CoverableView } from '@/components/ui/CoverableView';
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -42,7 +43,7 @@ export function AppRoot({ initialLoad }: { initialLoad: Promise<void> }): ReactN
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <StatusBar style={scheme === 'dark' || isAlarmSounding ? 'light' : 'dark'} />
-      <View style={styles.fill} aria-hidden={isAlarmSounding}>
+      <CoverableView isCovered={isAlarmSounding}>
         <ErrorBoundary FallbackComponent={RenderErrorScreen}>
           <ToastProvider>
             <ConfirmProvider>
@@ -56,7 +57,7 @@ export function AppRoot({ initialLoad }: { initialLoad: Promise<void> }): ReactN
             </ConfirmProvider>
           </ToastProvider>
         </ErrorBoundary>
-      </View>
+      </CoverableView>
       {isAlarmSounding && <AlarmOverlay />}
     </View>
   );

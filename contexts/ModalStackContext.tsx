@@ -1,6 +1,7 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { useMemo, useState, type Dispatch, type PropsWithChildren, type ReactNode, type SetStateAction } from 'react';
-import { StyleSheet, View } from 'react-native';
+
+import { CoverableView } from '@/components/ui/CoverableView';
 
 import { createRequiredContext } from './createRequiredContext';
 
@@ -20,13 +21,9 @@ export function ModalStackProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <Provider value={stack}>
       <PortalProvider shouldAddRootHost={false}>
-        <View style={styles.content} aria-hidden={modalIds.length > 0}>
-          {children}
-        </View>
+        <CoverableView isCovered={modalIds.length > 0}>{children}</CoverableView>
         <PortalHost name="root" />
       </PortalProvider>
     </Provider>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });

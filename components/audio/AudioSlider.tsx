@@ -2,10 +2,9 @@ import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Adjustable } from '@/components/ui/Adjustable';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
-
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface AudioSliderProps {
   /** The name and the value that screen readers speak. */
@@ -23,14 +22,7 @@ interface AudioSliderProps {
 export function AudioSlider({ label, valueText, fraction, onSlide, onRelease, onAdjust }: AudioSliderProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label={label}
-      aria-valuetext={valueText}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1)}
-    >
+    <Adjustable label={label} valueText={valueText} onAdjust={onAdjust}>
       <View aria-hidden>
         <Slider
           value={fraction}
@@ -42,7 +34,7 @@ export function AudioSlider({ label, valueText, fraction, onSlide, onRelease, on
           style={styles.slider}
         />
       </View>
-    </View>
+    </Adjustable>
   );
 }
 

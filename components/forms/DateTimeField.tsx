@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
 import { useDateTimePicker } from '@/contexts/DateTimePickerContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsAlarmSounding } from '@/hooks/useMonitoring';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { formatDate } from '@/utils/format';
 
@@ -36,6 +37,8 @@ export function DateTimeField({
   const { scheme } = useTheme();
   const { formatTime, uses24HourClock } = useTimeFormat();
   const [openedAt, setOpenedAt] = useState<Date | null>(null);
+  // Android's dialog is a window of its own, above the alarm overlay.
+  if (useIsAlarmSounding() && openedAt !== null) setOpenedAt(null);
   const boxStyle = useInputBoxStyle({ hasError: fieldProps.error !== undefined, isFocused: openedAt !== null });
   const formatValue = mode === 'date' ? formatDate : formatTime;
   const text = value === null ? `Choose a ${mode}` : formatValue(value);

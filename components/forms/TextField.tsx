@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { useIsInSheet } from '@/components/ui/Sheet';
+import { useSheet } from '@/components/ui/Sheet';
 import { getMaxFontScale, TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -31,8 +31,9 @@ export function TextField<Input extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ hasError: fieldState.invalid, isFocused });
+  const sheet = useSheet();
   // The sheet's own input lifts the sheet above the keyboard.
-  const InputComponent = useIsInSheet() ? BottomSheetTextInput : TextInput;
+  const InputComponent = sheet ? BottomSheetTextInput : TextInput;
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
@@ -40,9 +41,13 @@ export function TextField<Input extends FieldValues, Output>({
         aria-label={label}
         value={field.value}
         onChangeText={field.onChange}
-        onFocus={() => setIsFocused(true)}
+        onFocus={({ currentTarget }) => {
+setIsFocused(true);
+sheet?.setFocusedInput(currentTarget);
+}}
         onBlur={() => {
           setIsFocused(false);
+sheet?.setFocusedInput(null);
           field.onBlur();
         }}
         keyboardAppearance={scheme}

@@ -19,7 +19,7 @@ interface DialogProps {
 
 export function Dialog({ title, message, onRequestClose = () => {}, children }: DialogProps): ReactNode {
   return (
-    <ModalLayer onRequestClose={onRequestClose}>
+    <ModalLayer title={title} onRequestClose={onRequestClose}>
       <View style={styles.container}>
         <Backdrop onPress={onRequestClose} />
         <Card role="alertdialog" aria-label={title} style={styles.dialog}>

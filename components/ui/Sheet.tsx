@@ -1,10 +1,12 @@
 import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { createContext, useContext, useRef, useState, type ReactNode } from 'react';
+import { View, type HostInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NARROW_CONTENT_MAX_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
@@ -27,15 +29,34 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-// The library remounts a `footerComponent` whose identity changes, so the footer's content travels by context.
-const SheetContext = createContext<{ footer: ReactNode } | null>(null);
+/** Room for the label above a focused input. */
+const INPUT_TOP_CLEARANCE = 48;
 
-export function useIsInSheet(): boolean {
-  return useContext(SheetContext) !== null;
+interface SheetControls {
+  // The library remounts a `footerComponent` whose identity changes, so the footer's content travels by context.
+  footer: ReactNode;
+  /** The sheet keeps this input in view when the keyboard shrinks it. */
+  setFocusedInput: (input: HostInstance | null) => void;
+}
+
+const SheetContext = createContext<SheetControls | null>(null);
+
+/** Null outside a sheet. */
+export function useSheet(): SheetControls | null {
+  return useContext(SheetContext);
+}
+
+// The library's own background and handle are announced as sliders, though nothing adjusts them.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactNode {
+  return <View style={useStyles().handle} />;
 }
 
 function SheetFooter(props: BottomSheetFooterProps): ReactNode {
-  return <BottomSheetFooter {...props}>{useContext(SheetContext)?.footer}</BottomSheetFooter>;
+  return <BottomSheetFooter {...props}>{useSheet()?.footer}</BottomSheetFooter>;
 }
 
 export function Sheet({ title, subtitle, onClose, canSwipeToClose = true, footer, children }: SheetProps): ReactNode {
@@ -43,6 +64,16 @@ export function Sheet({ title, subtitle, onClose, canSwipeToClose = true, footer
   const insets = useSafeAreaInsets();
   const { width } = useLayout();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [focusedInput, setFocusedInput] = useState<HostInstance | null>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+
+  function scrollToFocusedInput(): void {
+    if (contentRef.current === null) return;
+    focusedInput?.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y: y - INPUT_TOP_CLEARANCE, animated: false }),
+    );
+  }
 
   const footerView = (
     <View
@@ -54,9 +85,9 @@ export function Sheet({ title, subtitle, onClose, canSwipeToClose = true, footer
   );
 
   return (
-    <ModalLayer onRequestClose={onClose}>
+    <ModalLayer title={title} onRequestClose={onClose}>
       <Backdrop onPress={onClose} />
-      <SheetContext.Provider value={{ footer: footerView }}>
+      <SheetContext.Provider value={{ footer: footerView, setFocusedInput }}>
         <BottomSheet
           accessible={false}
           onClose={onClose}
@@ -67,11 +98,11 @@ export function Sheet({ title, subtitle, onClose, canSwipeToClose = true, footer
           topInset={insets.top + SPACING.sm}
           footerComponent={SheetFooter}
           style={{ marginHorizontal: Math.max(0, (width - NARROW_CONTENT_MAX_WIDTH) / 2) }}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: footerHeight + SPACING.md }]}>
+          <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" onLayout={scrollToFocusedInput}>
+            <View ref={contentRef} style={[styles.content, { paddingBottom: footerHeight + SPACING.md }]}>
               <View style={styles.header}>
                 <View style={styles.heading}>
                   <AppText role="heading" variant="title" isCentered>
@@ -96,7 +127,7 @@ export function Sheet({ title, subtitle, onClose, canSwipeToClose = true, footer
 
 const useStyles = createThemedStyles(({ colors }) => ({
   background: { backgroundColor: colors.background, borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
-  handle: { width: 40, backgroundColor: colors.track },
+  handle: { alignSelf: 'center', width: 40, height: 4, margin: 10, borderRadius: RADIUS.full, backgroundColor: colors.track },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   header: { flexDirection: 'row', marginHorizontal: -SPACING.md, paddingLeft: TOUCH_TARGET_SIZE },
   heading: { flex: 1, gap: 2, paddingTop: SPACING.sm },

@@ -109,14 +109,14 @@ describe('the queue', () => {
 describe('a screen reader adjusts', () => {
   test('the position by 15 s', async () => {
     await renderAudio();
-    await fireAccessibilityAction('slider', 'Position', 'increment');
-    expect(screen.getByRole('slider', { name: 'Position' })).toHaveAccessibilityValue({ text: '0:15 of 3:20' });
+    await fireAccessibilityAction('adjustable', 'Position', 'increment');
+    expect(screen.getByRole('adjustable', { name: 'Position' })).toHaveAccessibilityValue({ text: '0:15 of 3:20' });
   });
 
   test('the volume by 5%', async () => {
     await renderAudio();
-    await fireAccessibilityAction('slider', 'Volume', 'decrement');
-    expect(screen.getByRole('slider', { name: 'Volume' })).toHaveAccessibilityValue({ text: '25%' });
+    await fireAccessibilityAction('adjustable', 'Volume', 'decrement');
+    expect(screen.getByRole('adjustable', { name: 'Volume' })).toHaveAccessibilityValue({ text: '25%' });
   });
 });
 

@@ -58,13 +58,13 @@ test('a gap is listed with its cause and lowers the watched share', async () => 
 test('room temperature is shown in the chosen unit', async () => {
   const { services } = await openReport();
   await act(() => services.settings.updateSettings({ tempUnit: 'F' }));
-  expect(screen.getByRole('slider', { name: 'Room temperature' })).toHaveAccessibilityValue({ text: '13:00: 67.1 °F' });
+  expect(screen.getByRole('adjustable', { name: 'Room temperature' })).toHaveAccessibilityValue({ text: '13:00: 67.1 °F' });
 });
 
 test('a report with 40 alarms shows one waveform at a time', async () => {
   await openReport(40);
   await press('Slow breathing, 13:05');
-  expect(screen.getAllByRole('slider', { name: 'Breathing around the alarm' })).toHaveLength(1);
+  expect(screen.getAllByRole('adjustable', { name: 'Breathing around the alarm' })).toHaveLength(1);
 });
 
 test('a saved note is shown with its event', async () => {

@@ -29,7 +29,7 @@ test('the 30-day period includes a day that the 7-day period leaves out', async 
 
 test('a screen reader steps through the days of the chart', async () => {
   await openLog(storeSessions({ start: '2027-01-10T13:00', end: '2027-01-10T13:50' }));
-  const chart = screen.getByRole('slider', { name: 'Sleep per day' });
+  const chart = screen.getByRole('adjustable', { name: 'Sleep per day' });
   await act(async () => fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } }));
   expect(chart).toHaveAccessibilityValue({ text: 'Sunday 10 January: 50 min' });
 });
@@ -55,7 +55,7 @@ test('Monitor shows the timeline of the running session', async () => {
   await renderApp();
   await startMonitoring();
   await advanceSeconds(30);
-  expect(screen.getByRole('slider', { name: 'Sleep timeline' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Sleep timeline' })).toHaveAccessibilityValue({
     text: '19:42 – 19:43: Asleep, 1 min',
   });
 });

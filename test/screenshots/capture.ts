@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 const VIEWPORTS = {
   small: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
+  'phone-landscape': { width: 844, height: 390 },
   'tablet-portrait': { width: 820, height: 1180 },
   'tablet-landscape': { width: 1180, height: 820 },
 };

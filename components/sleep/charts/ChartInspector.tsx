@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { Adjustable } from '@/components/ui/Adjustable';
 import { AppText } from '@/components/ui/AppText';
 import { RAISED_SHADOW } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -9,7 +10,6 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { clampValue, findNearestIndex } from './geometry';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 // A screen reader crosses a longer series in this many steps.
 const MAX_STEP_COUNT = 40;
 // A longer movement is a scroll.
@@ -66,8 +66,8 @@ export function ChartInspector<Entry extends { position: number }>({
     onSelect?.(entries[index]);
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = Math.ceil(entries.length / MAX_STEP_COUNT) * (nativeEvent.actionName === 'increment' ? 1 : -1);
+  function selectAdjacentEntry(direction: 1 | -1): void {
+    const step = Math.ceil(entries.length / MAX_STEP_COUNT) * direction;
     selectEntry(clampValue(currentIndex + step, 0, entries.length - 1));
   }
 
@@ -78,13 +78,10 @@ export function ChartInspector<Entry extends { position: number }>({
 
   return (
     <GestureDetector gesture={tapGesture} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuetext={`${title}: ${value}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
+      <Adjustable
+        label={label}
+        valueText={`${title}: ${value}`}
+        onAdjust={selectAdjacentEntry}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
         {children}
@@ -105,7 +102,7 @@ export function ChartInspector<Entry extends { position: number }>({
             </View>
           </>
         )}
-      </View>
+      </Adjustable>
     </GestureDetector>
   );
 }
