@@ -45,6 +45,7 @@ export function AudioScreen(): ReactNode {
         <EmptyQueue onOpenLibrary={openLibrary} />
       ) : (
         <Columns
+          isStackedInPortrait
           primary={<PlayerSection onOpenSpeaker={() => setOpenSheet('speaker')} />}
           secondary={
             <>

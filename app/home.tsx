@@ -33,6 +33,7 @@ export function HomeScreen(): ReactNode {
     <Screen title={getGreeting(now)} subtitle={`${formatDay(now)} · Not monitoring`}>
       <InterruptionBanner />
       <Columns
+        isStackedInPortrait
         primary={<StartCard onStart={() => void requestStart()} />}
         secondary={
           <>

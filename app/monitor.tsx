@@ -2,9 +2,10 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
 import { LogFeedButton } from '@/components/feeding/LogFeedButton';
+import { AlarmBanners } from '@/components/monitor/AlarmBanners';
 import { LiveRate } from '@/components/monitor/LiveRate';
-import { MonitorBanners } from '@/components/monitor/MonitorBanners';
 import { RoomReadings } from '@/components/monitor/RoomReadings';
+import { WarningBanners } from '@/components/monitor/WarningBanners';
 import { WaveformCard } from '@/components/monitor/WaveformCard';
 import { ActiveSessionCard } from '@/components/sleep/ActiveSessionCard';
 import { Button } from '@/components/ui/Button';
@@ -44,8 +45,9 @@ export function MonitorScreen(): ReactNode {
   return (
     <Screen footer={!isShort && stopButton}>
       {isVisible && <KeepAwake />}
-      <MonitorBanners />
+      <AlarmBanners />
       <LiveRate />
+      <WarningBanners />
       <WaveformCard isVisible={isVisible} />
       {status === 'offMat' && <LogFeedButton />}
       <Columns primary={<RoomReadings />} secondary={status !== 'apnea' && <ActiveSessionCard />} />

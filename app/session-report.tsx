@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 
 import { SessionReport } from '@/components/sleep/report/SessionReport';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -7,8 +7,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/contexts/ServicesContext';
-import { useToast } from '@/contexts/ToastContext';
 import type { SleepSession } from '@/domain/sleep/types';
+import { useReportSharing } from '@/hooks/useReportSharing';
 import { useSessionActions } from '@/hooks/useSessionActions';
 import { useSleepQuery } from '@/hooks/useSleepQuery';
 import type { SleepService } from '@/services/sleep/types';
@@ -20,18 +20,9 @@ export function SessionReportScreen({
   route: { params },
 }: NativeStackScreenProps<StackRoutes, 'SessionReport'>): ReactNode {
   const { report } = useServices();
-  const showToast = useToast();
   const { deleteSession } = useSessionActions();
   const detail = useSleepQuery(useCallback((sleep: SleepService) => sleep.readSession(params), [params]));
-  const [isSharing, setIsSharing] = useState(false);
-
-  function shareReport(): void {
-    setIsSharing(true);
-    report
-      .shareSessionReport(params)
-      .catch(() => showToast({ message: 'The report could not be shared. Try again.', isError: true }))
-      .finally(() => setIsSharing(false));
-  }
+  const { pendingSubject, shareReport } = useReportSharing(report.shareSessionReport);
 
   function deleteAndGoBack(session: SleepSession): void {
     navigation.goBack();
@@ -44,7 +35,12 @@ export function SessionReportScreen({
       onBack={navigation.goBack}
       headerAction={
         detail && (
-          <IconButton icon="arrow-up-from-bracket" label="Share as PDF" isDisabled={isSharing} onPress={shareReport} />
+          <IconButton
+            icon="arrow-up-from-bracket"
+            label="Share as PDF"
+            isDisabled={pendingSubject !== null}
+            onPress={() => shareReport(params)}
+          />
         )
       }
     >

@@ -60,6 +60,7 @@ export function SleepLogScreen(): ReactNode {
           emptyState
         ) : (
           <Columns
+            isStackedInPortrait
             primary={<PeriodCard history={loadedHistory} selectedDay={selectedDay} now={now} onSelectDay={selectDay} />}
             secondary={<DaySection day={selectedDay} />}
           />

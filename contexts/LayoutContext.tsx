@@ -6,6 +6,8 @@ import { WIDE_LAYOUT_MIN_WIDTH } from '@/constants/layout';
 import { createRequiredContext } from './createRequiredContext';
 
 const SHORT_LAYOUT_MAX_HEIGHT = 700;
+/** At the default text size. */
+const VERY_SHORT_LAYOUT_MAX_HEIGHT = 480;
 const LARGE_TEXT_MIN_SCALE = 1.3;
 
 export interface Layout {
@@ -13,6 +15,10 @@ export interface Layout {
   height: number;
   isWide: boolean;
   isShort: boolean;
+  /** Few lines fit, as on a phone on its side or under large text. Footers scroll and decoration is left out. */
+  isVeryShort: boolean;
+  isTablet: boolean;
+  isPortrait: boolean;
   /** Rows of buttons or tiles become columns. */
   hasLargeText: boolean;
 }
@@ -30,6 +36,9 @@ export function LayoutProvider({ children }: PropsWithChildren): ReactNode {
       height,
       isWide: width >= WIDE_LAYOUT_MIN_WIDTH,
       isShort: height <= SHORT_LAYOUT_MAX_HEIGHT,
+      isVeryShort: height / window.fontScale <= VERY_SHORT_LAYOUT_MAX_HEIGHT,
+      isTablet: width >= WIDE_LAYOUT_MIN_WIDTH && height > SHORT_LAYOUT_MAX_HEIGHT,
+      isPortrait: height > width,
       hasLargeText: window.fontScale >= LARGE_TEXT_MIN_SCALE,
     }),
     [width, height, window.fontScale],

@@ -32,12 +32,12 @@ export function useAudioRefresh(): void {
   const { audio } = useServices();
   const isVisible = useIsScreenVisible();
   useEffect(() => {
-if (!isVisible) return;
-      audio.refreshAvailability();
-      void audio.refreshOutput();
-      const timer = setInterval(() => void audio.refreshOutput(), OUTPUT_POLL_INTERVAL_MS);
-      return () => clearInterval(timer);
-}, [audio, isVisible]);
+    if (!isVisible) return;
+    audio.refreshAvailability();
+    void audio.refreshOutput();
+    const timer = setInterval(() => void audio.refreshOutput(), OUTPUT_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [audio, isVisible]);
 }
 
 /** Returns the mat's sound level in whole decibels, or null without a signal. */

@@ -94,7 +94,7 @@ export function useBackup(): BackupActions {
     } catch (error) {
       await showError(
         'Could not delete everything',
-        getBackupErrorMessage(error, 'Some data is still on this phone. Please try again.'),
+        getBackupErrorMessage(error, 'Some data is still on this phone. Try again.'),
       );
     }
   }

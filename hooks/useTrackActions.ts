@@ -40,7 +40,7 @@ export function useTrackActions(): TrackActions {
         const addedCount = await audio.importFiles();
         if (addedCount > 0) showToast({ message: `Added ${formatCount(addedCount, 'track')}` });
       } catch {
-        showToast({ message: 'Your files couldn’t be opened. Try again.', isError: true });
+        showToast({ message: 'Your files could not be opened. Try again.', isError: true });
       }
     },
 

@@ -21,10 +21,11 @@ import { AlarmSteps } from './AlarmSteps';
 
 function AlarmView({ alarm, otherAlarms }: { alarm: Alarm; otherAlarms: Alarm[] }): ReactNode {
   const now = useMonitoringState((state) => state.now);
-  const { width, height, isShort, hasLargeText } = useLayout();
+  const { isShort, isVeryShort, isPortrait } = useLayout();
   const { color, icon, title, message, steps } = getAlarmContent(alarm, useBaby()?.name);
   const bpm = getAlarmBpm(alarm);
-  const isCompact = (isShort || hasLargeText) && (steps.length > 0 || width > height);
+  const isCompact = isVeryShort || (isShort && steps.length > 0);
+  const isRow = isVeryShort && !isPortrait;
   const titleRef = useRef<Text>(null);
 
   useBackButton(() => {});
@@ -39,8 +40,11 @@ function AlarmView({ alarm, otherAlarms }: { alarm: Alarm; otherAlarms: Alarm[] 
       aria-label={`Alarm: ${title}`}
       style={[StyleSheet.absoluteFill, { backgroundColor: color }]}
     >
-      <View style={styles.column}>
-        <ScrollView contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
+      <View style={isRow ? styles.row : styles.column}>
+        <ScrollView
+          style={styles.scrollView}
+          contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+        >
           {!isCompact && (
             <View style={styles.halo}>
               <View style={styles.iconCircle}>
@@ -71,7 +75,9 @@ function AlarmView({ alarm, otherAlarms }: { alarm: Alarm; otherAlarms: Alarm[] 
             </AppText>
           )}
         </ScrollView>
-        <AlarmActions color={color} hasCallButton={alarm.type === 'apnea'} />
+        <View style={isRow && styles.actionsInRow}>
+          <AlarmActions color={color} hasCallButton={alarm.type === 'apnea'} />
+        </View>
       </View>
     </SafeAreaView>
   );
@@ -92,6 +98,9 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
+  row: { flex: 1, flexDirection: 'row', gap: SPACING.lg, padding: SPACING.lg },
+  scrollView: { flex: 1 },
+  actionsInRow: { width: '38%', justifyContent: 'center' },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
   compactContent: { gap: SPACING.sm },
   halo: { padding: SPACING.md, borderRadius: RADIUS.full, backgroundColor: OVERLAY_COLORS.halo },

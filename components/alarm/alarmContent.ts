@@ -2,19 +2,20 @@ import { OVERLAY_COLORS } from '@/constants/colors';
 import type { Alarm } from '@/domain/monitoring/types';
 import { isBreathingAlarm } from '@/domain/sleep/events';
 import type { EventType } from '@/domain/sleep/types';
+import { EVENT_ICONS } from '@/utils/eventIcons';
 import { EVENT_LABELS } from '@/utils/eventLabels';
 import { getAlarmMessage } from '@/utils/monitorLabels';
 
 /** A longer name would push the third step off a small screen. */
 const MAX_NAME_LENGTH = 16;
 
-const APPEARANCES: Record<EventType, { color: string; icon: string }> = {
-  apnea: { color: OVERLAY_COLORS.urgent, icon: 'triangle-exclamation' },
-  disconnect: { color: OVERLAY_COLORS.urgent, icon: 'link-slash' },
-  slow: { color: OVERLAY_COLORS.urgent, icon: 'arrow-down' },
-  fast: { color: OVERLAY_COLORS.urgent, icon: 'arrow-up' },
-  battery: { color: OVERLAY_COLORS.battery, icon: 'battery-quarter' },
-  wake: { color: OVERLAY_COLORS.wake, icon: 'eye' },
+const COLORS: Record<EventType, string> = {
+  apnea: OVERLAY_COLORS.urgent,
+  disconnect: OVERLAY_COLORS.urgent,
+  slow: OVERLAY_COLORS.urgent,
+  fast: OVERLAY_COLORS.urgent,
+  battery: OVERLAY_COLORS.battery,
+  wake: OVERLAY_COLORS.wake,
 };
 
 interface AlarmContent {
@@ -38,7 +39,8 @@ export function getAlarmContent(alarm: Alarm, name: string | undefined): AlarmCo
   const babyName = name !== undefined && name.length <= MAX_NAME_LENGTH ? name : 'your baby';
   const needsCheckNow = isBreathingAlarm(alarm) && alarm.clearedAt === null;
   return {
-    ...APPEARANCES[alarm.type],
+    color: COLORS[alarm.type],
+    icon: EVENT_ICONS[alarm.type],
     title: EVENT_LABELS[alarm.type],
     message: needsCheckNow ? `Check ${babyName} now` : getAlarmMessage(alarm),
     steps: getSteps(alarm.type, babyName),

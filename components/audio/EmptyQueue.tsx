@@ -17,7 +17,7 @@ export function EmptyQueue({ onOpenLibrary }: { onOpenLibrary: () => void }): Re
       <EmptyState
         icon="triangle-exclamation"
         tone="warning"
-        title="Your library couldn’t be read"
+        title="Your library could not be read"
         hint="Your audio files are still on this phone."
         action={{ label: 'Try again', onPress: () => void audio.load() }}
       />

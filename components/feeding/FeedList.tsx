@@ -57,7 +57,7 @@ export function FeedList({ recentFeeds, now, onEdit }: FeedListProps): ReactNode
   return (
     <>
       <FeedDay title="Today" feeds={todayFeeds} onEdit={onEdit} />
-      {recentFeeds === null && <UnreadableCard title="Couldn’t load your feeds" />}
+      {recentFeeds === null && <UnreadableCard title="Your feeds could not be read" />}
       {recentFeeds !== null && todayFeeds.length === 0 && (
         <ListGroup>
           <ListRow

@@ -24,7 +24,7 @@ export function ReminderList({ reminders, onAdd, onEdit }: ReminderListProps): R
   const { uses24HourClock } = useTimeFormat();
   const { saveReminder } = useFeedingActions();
 
-  if (reminders === null) return <UnreadableCard title="Couldn’t load your reminders" />;
+  if (reminders === null) return <UnreadableCard title="Your reminders could not be read" />;
   if (reminders.length === 0) {
     return (
       <Card>

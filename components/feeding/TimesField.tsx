@@ -36,7 +36,7 @@ export function TimesField({ times, error, onChange }: TimesFieldProps): ReactNo
           onChange={(nextTime) => onChange(times.map((other, otherIndex) => (otherIndex === index ? nextTime : other)))}
           accessory={
             <IconButton
-              icon="trash-can"
+              icon="trash"
               label={`Remove time ${index + 1}`}
               color="textSecondary"
               onPress={() => onChange(times.filter((_, otherIndex) => otherIndex !== index))}

@@ -42,12 +42,12 @@ export function TextField<Input extends FieldValues, Output>({
         value={field.value}
         onChangeText={field.onChange}
         onFocus={({ currentTarget }) => {
-setIsFocused(true);
-sheet?.setFocusedInput(currentTarget);
-}}
+          setIsFocused(true);
+          sheet?.setFocusedInput(currentTarget);
+        }}
         onBlur={() => {
           setIsFocused(false);
-sheet?.setFocusedInput(null);
+          sheet?.setFocusedInput(null);
           field.onBlur();
         }}
         keyboardAppearance={scheme}

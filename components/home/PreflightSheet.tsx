@@ -1,11 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EqualRow } from '@/components/ui/EqualRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/contexts/ServicesContext';
+import { useAlarmTest } from '@/hooks/useAlarmTest';
+import { useMat } from '@/hooks/useMat';
 import { usePreflightState } from '@/hooks/useMonitoring';
 import { usePreflightBanners } from '@/hooks/usePreflightBanners';
 import { useSettings } from '@/hooks/useSettings';
@@ -21,27 +22,27 @@ function getTitle(problemCount: number): string {
 }
 
 export function PreflightSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { alarms, mat, monitoring, preflight } = useServices();
+  const { monitoring, preflight } = useServices();
   const { alarmSound } = useSettings();
   const { problems } = usePreflightState();
   const banners = usePreflightBanners();
-  const isTesting = useStore(alarms.store, (state) => state.testSound !== null);
-  const isMatConnected = useStore(mat.store, (state) => state.connectionState === 'connected');
+  const { isTesting, startTest, stopTest } = useAlarmTest();
+  const isMatConnected = useMat((state) => state.connectionState === 'connected');
 
   useEffect(() => {
     const timer = setInterval(() => void preflight.check(), RECHECK_INTERVAL_MS);
     return () => {
       clearInterval(timer);
-      alarms.stopTest();
+      stopTest();
     };
-  }, [alarms, preflight]);
+  }, [preflight, stopTest]);
 
   const footer = (
     <EqualRow>
       <Button
         variant="outline"
         label={isTesting ? 'Stop test' : 'Test alarm'}
-        onPress={isTesting ? alarms.stopTest : () => alarms.startTest(alarmSound)}
+        onPress={isTesting ? stopTest : () => startTest(alarmSound)}
       />
       <Button
         label={problems.length === 0 ? 'Start' : 'Start anyway'}

@@ -13,11 +13,12 @@ const MAX_LABEL_SCALE = 1.3;
 
 export function StartButton({ isDisabled, onPress }: { isDisabled: boolean; onPress: () => void }): ReactNode {
   const { colors } = useTheme();
-  const { isShort, isWide } = useLayout();
+  const { isShort, isTablet } = useLayout();
   const color = isDisabled ? colors.textSecondary : colors.tint;
-  const diameter = isWide ? 200 : 158;
+  const diameter = isTablet ? 280 : 158;
+  const ringWidth = isTablet ? SPACING.xxxl : 14;
   const getRingStyle = (opacity: number): ViewStyle => ({
-    padding: isShort ? SPACING.sm : 14,
+    padding: isShort ? SPACING.sm : ringWidth,
     borderRadius: RADIUS.full,
     backgroundColor: applyOpacity(color, opacity),
   });
@@ -31,8 +32,13 @@ export function StartButton({ isDisabled, onPress }: { isDisabled: boolean; onPr
           onPress={() => onPress()}
           style={[styles.button, { width: diameter, height: diameter, backgroundColor: color }]}
         >
-          <Icon name="play" size="xl" color="onTint" />
-          <AppText variant="headline" color="onTint" isCentered maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          <Icon name="play" size={isTablet ? 'xxl' : 'xl'} color="onTint" />
+          <AppText
+            variant={isTablet ? 'largeTitle' : 'headline'}
+            color="onTint"
+            isCentered
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          >
             {'Start\nMonitoring'}
           </AppText>
         </Touchable>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -8,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { useServices } from '@/contexts/ServicesContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useMat } from '@/hooks/useMat';
 import { useMatConnection } from '@/hooks/useMatConnection';
 import { useSettings } from '@/hooks/useSettings';
 import { formatPercent, formatTemperature } from '@/utils/format';
@@ -29,7 +28,7 @@ function Reading({ icon, value, label }: { icon: string; value: string; label: s
 }
 
 export function StartCard({ onStart }: { onStart: () => void }): ReactNode {
-  const { mat, status, connectionState } = useStore(useServices().mat.store);
+  const { mat, status, connectionState } = useMat((state) => state);
   const { tempUnit } = useSettings();
   const { label, tone, icon, hint, action } = useMatConnection();
   const batteryPercent = status?.batteryPercent ?? null;
@@ -62,7 +61,7 @@ export function StartCard({ onStart }: { onStart: () => void }): ReactNode {
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.xl },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  matName: { flex: 1, textAlign: 'right' },
+  matName: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
   readings: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', gap: SPACING.sm },
   reading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

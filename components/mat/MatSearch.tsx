@@ -51,7 +51,7 @@ export function MatSearch({ onRescan }: { onRescan: () => void }): ReactNode {
         {attempt && (
           <Banner
             icon="link-slash"
-            title={`Couldn’t connect to ${attempt.candidate.name}`}
+            title={`Could not connect to ${attempt.candidate.name}`}
             message="Move closer, check that no other phone is using it, and tap it again."
           />
         )}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useLayout } from '@/contexts/LayoutContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useMonitoringState } from '@/hooks/useMonitoring';
 
@@ -13,6 +14,7 @@ import { STATUS_CHIPS } from './statusChips';
 /** The live status above the tab bar, while another tab is open. */
 export function MonitoringStrip({ onPress }: { onPress: () => void }): ReactNode {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const status = useMonitoringState((state) => (state.isMonitoring ? state.status : null));
   const bpm = useMonitoringState((state) => state.readings.bpm);
   if (status === null) return null;
@@ -27,7 +29,7 @@ export function MonitoringStrip({ onPress }: { onPress: () => void }): ReactNode
     >
       <Icon name={icon} color={tone} />
       <AppText variant="bodyStrong" color={tone} numberOfLines={1} style={styles.text}>
-        {text}
+        {hasLargeText ? label : text}
       </AppText>
     </Touchable>
   );

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ChartBoundary } from '@/components/ui/ChartBoundary';
 import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/layout';
-import { useLayout } from '@/contexts/LayoutContext';
+import { useLayout, type Layout } from '@/contexts/LayoutContext';
 import { useLiveWaveform } from '@/hooks/useLiveWaveform';
 import { useMonitoringState } from '@/hooks/useMonitoring';
 import { useSettings } from '@/hooks/useSettings';
@@ -19,6 +19,11 @@ const UNWATCHED_MESSAGES = {
   noSignal: 'Breathing is not being watched. Trying to reach the mat…',
   offMat: 'Breathing is not being watched. It resumes by itself when your baby is back.',
 };
+
+function getTraceHeight({ height, isTablet, isPortrait }: Layout): number {
+  const tabletFraction = isPortrait ? 0.42 : 0.3;
+  return Math.round(height * (isTablet ? tabletFraction : 0.2));
+}
 
 function LiveTrace({ isVisible, height }: { isVisible: boolean; height: number }): ReactNode {
   const waveform = useLiveWaveform(isVisible);
@@ -40,10 +45,11 @@ function LiveTrace({ isVisible, height }: { isVisible: boolean; height: number }
 export function WaveformCard({ isVisible }: { isVisible: boolean }): ReactNode {
   const { slowBpm, fastBpm } = useSettings();
   const layout = useLayout();
-  const height = Math.round(layout.height * (layout.isWide && !layout.isShort ? 0.3 : 0.2));
+  const height = getTraceHeight(layout);
   const unwatchedStatus = useMonitoringState(({ status }) =>
     status === 'noSignal' || status === 'offMat' ? status : null,
   );
+  const hasTimeLabels = unwatchedStatus === null && !layout.hasLargeText;
 
   return (
     <Card style={styles.card}>
@@ -60,15 +66,19 @@ export function WaveformCard({ isVisible }: { isVisible: boolean }): ReactNode {
         </View>
       )}
       <View style={styles.axis}>
-        <AppText aria-hidden variant="caption" color="textSecondary">
-          {VISIBLE_SECONDS} s ago
-        </AppText>
+        {hasTimeLabels && (
+          <AppText aria-hidden variant="caption" color="textSecondary">
+            {VISIBLE_SECONDS} s ago
+          </AppText>
+        )}
         <AppText variant="caption" color="textSecondary" isCentered style={styles.limits}>
           Alarms below {slowBpm}, above {fastBpm}
         </AppText>
-        <AppText aria-hidden variant="caption" color="textSecondary">
-          Now
-        </AppText>
+        {hasTimeLabels && (
+          <AppText aria-hidden variant="caption" color="textSecondary">
+            Now
+          </AppText>
+        )}
       </View>
     </Card>
   );

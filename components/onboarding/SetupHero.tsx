@@ -28,7 +28,7 @@ interface SetupHeroProps {
 /** The badge, title and message at the top of each first-run screen. */
 export function SetupHero({ icon, tone, title, message, isCompact, isPulsing }: SetupHeroProps): ReactNode {
   const { colors, hasDecorativeMotion } = useTheme();
-  const { isShort } = useLayout();
+  const { isShort, isVeryShort } = useLayout();
   const isAnimated = isPulsing && hasDecorativeMotion;
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -41,7 +41,7 @@ export function SetupHero({ icon, tone, title, message, isCompact, isPulsing }: 
 
   return (
     <View style={styles.hero}>
-      {!(isCompact && isShort) && (
+      {!(isCompact && isShort) && !isVeryShort && (
         <View style={{ padding: isShort ? SPACING.sm : SPACING.lg }}>
           <Animated.View style={[styles.halo, haloColor, pulseStyle]} />
           {typeof icon === 'string' ? (

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { RADIUS, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { getEmergencyNumber } from '@/domain/settings/emergencyNumber';
 import type { AlarmSound } from '@/domain/settings/settings';
@@ -72,7 +71,7 @@ export function AlarmSoundSection(): ReactNode {
             label={testAction}
             accessibilityLabel={`${testAction} test alarm`}
             onPress={isTesting ? stopTest : () => startTest(settings.alarmSound)}
-            style={{ minHeight: TOUCH_TARGET_SIZE, borderRadius: RADIUS.md }}
+            isCompact
           />
         }
       />

@@ -1,29 +1,19 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useToast } from '@/contexts/ToastContext';
+import { useReportSharing } from '@/hooks/useReportSharing';
 
 import { SettingsGroup } from './SettingsGroup';
 
 const DAY_COUNTS = [7, 30] as const;
-type DayCount = (typeof DAY_COUNTS)[number];
 
 export function DoctorReportSection(): ReactNode {
   const { report } = useServices();
   const { colors } = useTheme();
-  const showToast = useToast();
-  const [pendingDayCount, setPendingDayCount] = useState<DayCount | null>(null);
-
-  function shareReport(dayCount: DayCount): void {
-    setPendingDayCount(dayCount);
-    report
-      .shareRangeReport(dayCount)
-      .catch(() => showToast({ message: 'Could not make the PDF. Please try again.', isError: true }))
-      .finally(() => setPendingDayCount(null));
-  }
+  const { pendingSubject: pendingDayCount, shareReport } = useReportSharing(report.shareRangeReport);
 
   return (
     <SettingsGroup title="For the doctor" footnote="A PDF of sleep, breathing, alarms and feeds.">

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -9,6 +9,7 @@ interface AdjustableProps extends ViewProps {
   valueText: string;
   /** Called by a screen reader's increment and decrement actions. */
   onAdjust: (direction: 1 | -1) => void;
+  ref?: Ref<View>;
 }
 
 /** One slider to screen readers. It does not use `role="slider"`, which has no iOS trait and so cannot be adjusted. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '@/constants/colors';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -29,7 +29,7 @@ export function Banner({ icon, title, message, tone = 'warning', action }: Banne
           </AppText>
           {message !== undefined && <AppText color={tone}>{message}</AppText>}
         </View>
-        {action && <Button variant="soft" tone={tone} {...action} style={styles.action} />}
+        {action && <Button isCompact variant="soft" tone={tone} {...action} style={styles.action} />}
       </View>
     </View>
   );
@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.lg },
   icon: { width: 28, textAlign: 'center' },
   content: { flex: 1, gap: SPACING.sm },
-  action: { alignSelf: 'flex-start', minHeight: TOUCH_TARGET_SIZE, borderRadius: RADIUS.md },
+  action: { alignSelf: 'flex-start' },
 });

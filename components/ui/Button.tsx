@@ -16,6 +16,8 @@ interface ButtonProps {
   /** Defaults to the tint, and for `outline` to the text colour. */
   tone?: ToneName;
   icon?: string;
+  /** For a button inside a row or a banner. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
   accessibilityLabel?: string;
@@ -28,6 +30,7 @@ export function Button({
   variant = 'solid',
   tone,
   icon,
+  isCompact,
   isDisabled,
   isBusy,
   accessibilityLabel,
@@ -49,7 +52,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, container, style]}
+      style={[styles.button, container, isCompact && styles.compactButton, style]}
     >
       {isBusy && <ActivityIndicator color={getTextColor(colors, color)} />}
       {icon && !isBusy && <Icon name={icon} color={color} />}
@@ -71,6 +74,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.lg,
   },
+  compactButton: { minHeight: TOUCH_TARGET_SIZE, borderRadius: RADIUS.md },
   textButton: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },
 });

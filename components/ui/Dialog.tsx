@@ -13,7 +13,7 @@ interface DialogProps {
   message: string;
   /** Without it, the dialog cannot be dismissed. */
   onRequestClose?: () => void;
-  /** Buttons or a progress bar. They stay in view when the text scrolls. */
+  /** Buttons or a progress bar. They scroll with the text, so that no warning is hidden behind them. */
   children: ReactNode;
 }
 
@@ -23,15 +23,15 @@ export function Dialog({ title, message, onRequestClose = () => {}, children }: 
       <View style={styles.container}>
         <Backdrop onPress={onRequestClose} />
         <Card role="alertdialog" aria-label={title} style={styles.dialog}>
-          <ScrollView style={styles.scrollView} contentContainerStyle={styles.stack}>
+          <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="section" isCentered>
               {title}
             </AppText>
             <AppText color="textBody" isCentered>
               {message}
             </AppText>
+            <View style={styles.actions}>{children}</View>
           </ScrollView>
-          <View style={styles.stack}>{children}</View>
         </Card>
       </View>
     </ModalLayer>
@@ -43,11 +43,11 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: 400,
-    maxHeight: '85%',
-    gap: SPACING.xl,
-    padding: SPACING.xxl,
+    maxHeight: '95%',
+    padding: 0,
     borderRadius: RADIUS.xl,
   },
   scrollView: { flexGrow: 0 },
-  stack: { gap: SPACING.sm },
+  content: { gap: SPACING.sm, padding: SPACING.xl },
+  actions: { gap: SPACING.sm, marginTop: SPACING.md },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { useLayout } from '@/contexts/LayoutContext';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -26,6 +27,7 @@ interface ListRowProps {
   hasChevron?: boolean;
 }
 
+/** Under large text the title needs the whole width, so the icon is left out and the value moves below it. */
 export function ListRow({
   title,
   subtitle,
@@ -38,22 +40,24 @@ export function ListRow({
   isDisabled,
   hasChevron = true,
 }: ListRowProps): ReactNode {
+  const { hasLargeText } = useLayout();
   const isOption = isSelected !== undefined;
   const label = [title, value, subtitle].filter(Boolean).join(', ');
   const content = (
     <>
-      {icon && <IconBadge icon={icon} tone={tone} />}
+      {icon && !hasLargeText && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="label" color={tone === 'danger' ? 'danger' : 'textStrong'}>
           {title}
         </AppText>
+        {value !== undefined && hasLargeText && <AppText color="textSecondary">{value}</AppText>}
         {subtitle !== undefined && (
           <AppText variant="footnote" color="textSecondary">
             {subtitle}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <AppText color="textSecondary" style={styles.value}>
           {value}
         </AppText>

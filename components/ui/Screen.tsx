@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NARROW_CONTENT_MAX_WIDTH, SPACING, WIDE_CONTENT_MAX_WIDTH } from '@/constants/layout';
+import { useLayout } from '@/contexts/LayoutContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -17,7 +18,7 @@ interface ScreenProps extends ScreenHeaderProps {
   subtitle?: string;
   /** A control beside the large title. */
   titleAccessory?: ReactNode;
-  /** Stays in view below the scrolling content. */
+  /** Stays in view below the scrolling content, unless the screen is very short. */
   footer?: ReactNode;
   /** Keeps a single column readable on a tablet. */
   isNarrow?: boolean;
@@ -38,6 +39,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isVeryShort } = useLayout();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const columnStyle = [styles.column, { maxWidth: isNarrow ? NARROW_CONTENT_MAX_WIDTH : WIDE_CONTENT_MAX_WIDTH }];
   const safeAreaStyle = {
@@ -69,8 +71,9 @@ export function Screen({
           )}
           <StorageBanner />
           {children}
+          {footer && isVeryShort && <View style={styles.scrollingFooter}>{footer}</View>}
         </Animated.ScrollView>
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {footer && !isVeryShort && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -82,5 +85,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   titleText: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  scrollingFooter: { marginTop: 'auto', gap: SPACING.sm },
   footer: { maxWidth: NARROW_CONTENT_MAX_WIDTH, gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 }));

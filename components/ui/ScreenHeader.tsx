@@ -7,6 +7,9 @@ import { useBaby } from '@/hooks/useSettings';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+// The title has one line between two buttons.
+const MAX_FONT_SCALE = 1.4;
+
 export interface ScreenHeaderProps {
   /** Centred. Defaults to the baby's name. */
   headerTitle?: string;
@@ -20,7 +23,13 @@ export function ScreenHeader({ headerTitle, headerAction, onBack }: ScreenHeader
   return (
     <View style={styles.header}>
       <View style={styles.side}>{onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}</View>
-      <AppText variant="headline" isCentered numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="headline"
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.title}
+      >
         {headerTitle ?? baby?.name}
       </AppText>
       <View style={styles.side}>{headerAction}</View>

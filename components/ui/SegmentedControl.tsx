@@ -60,5 +60,6 @@ const useStyles = createThemedStyles(({ colors, scheme, cardShadow }) => ({
     paddingHorizontal: SPACING.sm + 2,
     borderRadius: RADIUS.md - INSET,
   },
-  selectedSegment: { backgroundColor: colors.card, boxShadow: cardShadow },
+  // Dark has no shadow, so an outline marks the selection.
+  selectedSegment: { backgroundColor: colors.card, boxShadow: cardShadow ?? `0 0 0 1px ${colors.textSecondary}` },
 }));

@@ -101,20 +101,24 @@ export function Sheet({ title, subtitle, onClose, canSwipeToClose = true, footer
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
         >
-          <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" onLayout={scrollToFocusedInput}>
+          <BottomSheetScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            onLayout={scrollToFocusedInput}
+          >
             <View ref={contentRef} style={[styles.content, { paddingBottom: footerHeight + SPACING.md }]}>
-              <View style={styles.header}>
-                <View style={styles.heading}>
-                  <AppText role="heading" variant="title" isCentered>
+              <View>
+                <View style={styles.titleRow}>
+                  <AppText role="heading" variant="title" isCentered style={styles.title}>
                     {title}
                   </AppText>
-                  {subtitle !== undefined && (
-                    <AppText color="textSecondary" isCentered>
-                      {subtitle}
-                    </AppText>
-                  )}
+                  <IconButton icon="xmark" label="Close" color="textSecondary" onPress={onClose} />
                 </View>
-                <IconButton icon="xmark" label="Close" color="textSecondary" onPress={onClose} />
+                {subtitle !== undefined && (
+                  <AppText color="textSecondary" isCentered>
+                    {subtitle}
+                  </AppText>
+                )}
               </View>
               {children}
             </View>
@@ -127,10 +131,17 @@ export function Sheet({ title, subtitle, onClose, canSwipeToClose = true, footer
 
 const useStyles = createThemedStyles(({ colors }) => ({
   background: { backgroundColor: colors.background, borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
-  handle: { alignSelf: 'center', width: 40, height: 4, margin: 10, borderRadius: RADIUS.full, backgroundColor: colors.track },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    margin: 10,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.track,
+  },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  header: { flexDirection: 'row', marginHorizontal: -SPACING.md, paddingLeft: TOUCH_TARGET_SIZE },
-  heading: { flex: 1, gap: 2, paddingTop: SPACING.sm },
+  titleRow: { flexDirection: 'row', marginHorizontal: -SPACING.md, paddingLeft: TOUCH_TARGET_SIZE },
+  title: { flex: 1, alignSelf: 'center' },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

@@ -22,7 +22,7 @@ interface SummaryCardProps {
 /** A pastel card that summarises one tab on Home. */
 export function SummaryCard({ tone, icon, label, title, detail, onPress }: SummaryCardProps): ReactNode {
   return (
-    <Touchable aria-label={`${label}: ${title}. ${detail}`} onPress={() => onPress()}>
+    <Touchable aria-label={`${label}: ${title}. ${detail}`} onPress={() => onPress()} style={styles.fill}>
       <Card tone={tone} style={styles.card}>
         <IconBadge icon={icon} tone={tone} size="card" />
         <View style={styles.text}>
@@ -43,6 +43,7 @@ export function SummaryCard({ tone, icon, label, title, detail, onPress }: Summa
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
+  fill: { flexGrow: 1 },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
   text: { flex: 1, gap: 2 },
 });

@@ -101,3 +101,12 @@ test("tapping an alarm's notification opens the overlay", async () => {
   });
   expect(queryAlarmTitle()).toBe('No breathing');
 });
+
+test('an alarm closes an open time picker, which on Android would cover it', async () => {
+  const app = await renderMonitoringApp();
+  await openTab('Feeding');
+  await press('Add reminder');
+  await press(/^Starting at/);
+  await raiseApnea(app);
+  expect(screen.queryByLabelText('Starting at picker', { includeHiddenElements: true })).toBeNull();
+});

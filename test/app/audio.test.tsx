@@ -40,7 +40,7 @@ test('a cancelled picker leaves the empty state', async () => {
 test('an unreadable library is an error and not an empty state', async () => {
   await renderApp({ prepare: ({ keyValueStorage }) => keyValueStorage.setItem('lulltide:1:tracks', '{') });
   await openTab('Audio');
-  expect(screen.getByText('Your library couldn’t be read')).toBeOnTheScreen();
+  expect(screen.getByText('Your library could not be read')).toBeOnTheScreen();
 });
 
 describe('a refused file is named with its cause', () => {
@@ -169,4 +169,12 @@ test('Home shows the playing track and the remaining time', async () => {
   await press('30 minutes', 'radio');
   await openTab('Monitor');
   expect(screen.getByRole('button', { name: 'Audio: Lullaby. Playing · stops in 30 min' })).toBeOnTheScreen();
+});
+
+test('the output is not polled while the app is in the background', async () => {
+  const { services, deviceControl } = await renderAudio();
+  act(() => deviceControl.setForeground(false));
+  const refreshOutput = jest.spyOn(services.audio, 'refreshOutput');
+  await advanceSeconds(10);
+  expect(refreshOutput).not.toHaveBeenCalled();
 });

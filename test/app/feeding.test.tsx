@@ -188,7 +188,7 @@ describe('feeds', () => {
       prepare: ({ keyValueStorage }) => keyValueStorage.values.set('lulltide:1:feeds/2027-01', '{'),
     });
 
-    expect(screen.getByRole('heading', { name: 'Couldn’t load your feeds' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Your feeds could not be read' })).toBeOnTheScreen();
   });
 });
 

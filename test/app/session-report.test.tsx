@@ -58,7 +58,9 @@ test('a gap is listed with its cause and lowers the watched share', async () => 
 test('room temperature is shown in the chosen unit', async () => {
   const { services } = await openReport();
   await act(() => services.settings.updateSettings({ tempUnit: 'F' }));
-  expect(screen.getByRole('adjustable', { name: 'Room temperature' })).toHaveAccessibilityValue({ text: '13:00: 67.1 °F' });
+  expect(screen.getByRole('adjustable', { name: 'Room temperature' })).toHaveAccessibilityValue({
+    text: '13:00: 67.1 °F',
+  });
 });
 
 test('a report with 40 alarms shows one waveform at a time', async () => {
@@ -92,5 +94,5 @@ test('a failed share is reported', async () => {
   jest.spyOn(services.report, 'shareSessionReport').mockRejectedValue(new Error('Simulated print failure.'));
   await press('Share as PDF');
   await advanceSeconds(0);
-  expect(screen.getByText('The report could not be shared. Try again.')).toBeOnTheScreen();
+  expect(screen.getByText('The PDF could not be shared. Try again.')).toBeOnTheScreen();
 });

@@ -218,7 +218,7 @@ describe('baby, report and notice', () => {
     const { fileAccess } = await renderSettings();
     fileAccess.isShareFailing = true;
     await press('Share the last 7 days');
-    expect(screen.getByText('Could not make the PDF. Please try again.')).toBeOnTheScreen();
+    expect(screen.getByText('The PDF could not be shared. Try again.')).toBeOnTheScreen();
   });
 
   it('shows the safety notice with the app version', async () => {

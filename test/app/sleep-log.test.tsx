@@ -34,6 +34,14 @@ test('a screen reader steps through the days of the chart', async () => {
   expect(chart).toHaveAccessibilityValue({ text: 'Sunday 10 January: 50 min' });
 });
 
+test('the calendar opens a day of the previous month', async () => {
+  await openLog(storeSessions({ start: '2026-12-20T13:00', end: '2026-12-20T13:50' }));
+  await press('Choose a day');
+  await press('Previous month');
+  await press('Sunday 20 December: 50 min');
+  expect(screen.getByLabelText('Day total: 50 min')).toBeOnTheScreen();
+});
+
 test('Undo brings a deleted session back', async () => {
   await openLog(storeSessions(NAP));
   await press('Edit sessions');

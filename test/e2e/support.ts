@@ -20,6 +20,8 @@ async function waitForServices(page: Page): Promise<void> {
 /** Opens the dev entry. In `page.evaluate`, the global `lulltide` has the services, the mat and the stand-ins. */
 export async function openApp(page: Page, options: OpenOptions = {}): Promise<void> {
   const { now = '2027-01-11T19:42:00Z', isPaired = true, babyName, dayCount, hasPanel = false } = options;
+  // Focusing or clicking in a sheet that is still sliding in makes the browser scroll the sheet's clipping view.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.clock.install({ time: new Date(now) });
   await page.goto(hasPanel ? '/' : '/?panel=off', { timeout: 240_000 });
   await waitForServices(page);

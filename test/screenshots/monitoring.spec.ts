@@ -94,3 +94,22 @@ test('storage faults', async ({ page }) => {
   await expect(page.getByText('Update Lulltide to continue')).toBeVisible();
   await capture(page, 'storage-newer-format');
 });
+
+test('12-hour clock and Fahrenheit', async ({ page }) => {
+  await openApp(page, { now: '2027-01-11T22:42:00Z', dayCount: 7 });
+  await page.evaluate(() => {
+    lulltide.adapters.deviceControl.locale.uses24HourClock = false;
+    return lulltide.services.settings.updateSettings({ tempUnit: 'F' });
+  });
+  await capture(page, 'us-home');
+  await startMonitoring(page);
+  await capture(page, 'us-monitor');
+  await openTab(page, 'Sleep Log');
+  await capture(page, 'us-sleep-log', () => page.getByText('Edit sessions').scrollIntoViewIfNeeded());
+  await page
+    .getByRole('button', { name: /^Session / })
+    .last()
+    .click();
+  await capture(page, 'us-session-report');
+  await capture(page, 'us-session-report-end', () => page.getByText('Delete session').scrollIntoViewIfNeeded());
+});

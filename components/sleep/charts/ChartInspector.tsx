@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -14,6 +14,7 @@ import { clampValue, findNearestIndex } from './geometry';
 const MAX_STEP_COUNT = 40;
 // A longer movement is a scroll.
 const MAX_TAP_DISTANCE = 12;
+const MAX_TAP_DURATION_MS = 10_000;
 const TOOLTIP_TIMEOUT_MS = 4000;
 
 interface ChartInspectorProps<Entry> {
@@ -38,7 +39,7 @@ export function ChartInspector<Entry extends { position: number }>({
   children,
 }: ChartInspectorProps<Entry>): ReactNode {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const viewRef = useRef<View>(null);
   // A new object for each selection, so that selecting the same entry again restarts the timeout.
   const [inspection, setInspection] = useState({ index: 0, hasTooltip: false });
   const currentIndex = Math.min(selectedIndex ?? inspection.index, entries.length - 1);
@@ -71,19 +72,21 @@ export function ChartInspector<Entry extends { position: number }>({
     selectEntry(clampValue(currentIndex + step, 0, entries.length - 1));
   }
 
+  // Measured at the tap: a width from `onLayout` reaches the gesture's callback some frames after the chart is drawn.
+  function selectEntryAt({ x }: { x: number }): void {
+    if (viewRef.current) selectEntry(findNearestIndex(entries, x / viewRef.current.getBoundingClientRect().width));
+  }
+
   const tapGesture = Gesture.Tap()
+    .maxDuration(MAX_TAP_DURATION_MS)
     .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
-    .onStart(({ x }) => selectEntry(findNearestIndex(entries, x / width)));
+    // eslint-disable-next-line react-hooks/refs -- `onStart` only stores the callback.
+    .onStart(selectEntryAt);
 
   return (
     <GestureDetector gesture={tapGesture} touchAction="pan-y">
-      <Adjustable
-        label={label}
-        valueText={`${title}: ${value}`}
-        onAdjust={selectAdjacentEntry}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      >
+      <Adjustable label={label} valueText={`${title}: ${value}`} onAdjust={selectAdjacentEntry} ref={viewRef}>
         {children}
         {isTooltipVisible && (
           <>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity } from '@/constants/colors';
+import { useLayout } from '@/contexts/LayoutContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { SleepDay } from '@/domain/sleep/days';
 import { formatDay } from '@/utils/format';
@@ -15,11 +16,11 @@ import { ChartInspector } from './ChartInspector';
 import { getValuePosition } from './geometry';
 import { ValueGrid } from './ValueGrid';
 
-const HEIGHT = 140;
+const HEIGHTS = { phone: 140, tablet: 260 };
 const TOP_PADDING = 8;
 const AXIS_STEP_HOURS = 4;
 const BAR_WIDTH_RATIO = 0.68;
-const MAX_BAR_WIDTH = 40;
+const MAX_BAR_WIDTH = 56;
 const MIN_BAR_HEIGHT = 2;
 const DAYS_PER_WEEK = 7;
 
@@ -31,12 +32,13 @@ interface DailySleepChartProps {
 
 export function DailySleepChart({ days, selectedDay, onSelectDay }: DailySleepChartProps): ReactNode {
   const { colors } = useTheme();
+  const height = useLayout().isTablet ? HEIGHTS.tablet : HEIGHTS.phone;
   const bars = days.map((day, index) => ({ day, position: (index + 0.5) / days.length }));
   const longestHours = Math.max(...days.map((day) => day.asleepMinutes / 60));
   const maxHours = Math.max(1, Math.ceil(longestHours / AXIS_STEP_HOURS)) * AXIS_STEP_HOURS;
 
   function getY(hours: number): number {
-    return TOP_PADDING + getValuePosition(hours, { min: 0, max: maxHours }) * (HEIGHT - TOP_PADDING - 1);
+    return TOP_PADDING + getValuePosition(hours, { min: 0, max: maxHours }) * (height - TOP_PADDING - 1);
   }
 
   const valueTicks = [0, maxHours / 2, maxHours].map((hours) => ({ y: getY(hours), label: `${hours} h` }));
@@ -90,7 +92,7 @@ export function DailySleepChart({ days, selectedDay, onSelectDay }: DailySleepCh
           selectedIndex={days.indexOf(selectedDay)}
           onSelect={({ day }) => onSelectDay(day.startAt)}
         >
-          <ChartCanvas height={HEIGHT} draw={drawBars} />
+          <ChartCanvas height={height} draw={drawBars} />
         </ChartInspector>
         <TimeAxis ticks={dayTicks} />
       </View>

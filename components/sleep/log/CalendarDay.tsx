@@ -11,7 +11,7 @@ import { formatDay } from '@/utils/format';
 
 const CIRCLE_SIZE = 38;
 // Seven columns cannot grow wider.
-const MAX_FONT_SCALE = 1.3;
+export const MAX_FONT_SCALE = 1.3;
 
 interface CalendarDayProps {
   date?: DateData;

@@ -1,36 +1,45 @@
 import { addMonths, format, parseISO, startOfMonth } from 'date-fns';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Calendar, type CalendarProps } from 'react-native-calendars';
+import { StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-calendars';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
-import type { Palette } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import { TYPOGRAPHY } from '@/constants/typography';
-import { useTheme } from '@/contexts/ThemeContext';
 import { useSleepDays } from '@/hooks/useSleepDays';
 import { formatDayTotal } from '@/utils/sleepLabels';
 
-import { CalendarDay } from './CalendarDay';
+import { CalendarDay, MAX_FONT_SCALE } from './CalendarDay';
+import { PeriodNavigation } from './PeriodNavigation';
 
 const MONDAY = 1;
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 function formatDateKey(at: number): string {
   return format(at, 'yyyy-MM-dd');
 }
 
-function createCalendarTheme(colors: Palette): CalendarProps['theme'] {
-  return {
-    calendarBackground: 'transparent',
-    monthTextColor: colors.textStrong,
-    textSectionTitleColor: colors.textSecondary,
-    weekVerticalMargin: 0,
-    textMonthFontSize: TYPOGRAPHY.headline.fontSize,
-    textMonthFontWeight: TYPOGRAPHY.headline.fontWeight,
-  };
+/** Replaces the calendar's own header, which has no name for screen readers and hides its month from TalkBack. */
+function WeekdayHeader(): ReactNode {
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {WEEKDAYS.map((weekday) => (
+        <AppText
+          key={weekday}
+          variant="caption"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.weekday}
+        >
+          {weekday}
+        </AppText>
+      ))}
+    </View>
+  );
 }
 
 interface CalendarSheetProps {
@@ -41,7 +50,6 @@ interface CalendarSheetProps {
 }
 
 export function CalendarSheet({ selectedDayAt, now, onSelectDay, onClose }: CalendarSheetProps): ReactNode {
-  const { colors, scheme } = useTheme();
   const [month, setMonth] = useState(() => startOfMonth(selectedDayAt));
   const monthEndAt = addMonths(month, 1).getTime();
   const history = useSleepDays({ startAt: month.getTime(), endAt: monthEndAt });
@@ -69,25 +77,22 @@ export function CalendarSheet({ selectedDayAt, now, onSelectDay, onClose }: Cale
       footer={<Button label="Today" variant="outline" onPress={() => selectDay(now)} />}
     >
       <Card style={styles.card}>
+        <PeriodNavigation
+          title={format(month, 'MMMM yyyy')}
+          periodName="month"
+          hasNext={monthEndAt <= now}
+          onPrevious={() => setMonth(addMonths(month, -1))}
+          onNext={() => setMonth(addMonths(month, 1))}
+        />
         <Calendar
-          // The calendar reads its theme only when it mounts.
-          key={scheme}
-          current={formatDateKey(month.getTime())}
+          initialDate={formatDateKey(month.getTime())}
           maxDate={formatDateKey(now)}
           firstDay={MONDAY}
           hideExtraDays
+          customHeader={WeekdayHeader}
           dayComponent={CalendarDay}
-          disableArrowRight={monthEndAt > now}
           markedDates={markedDates}
-          theme={createCalendarTheme(colors)}
-          renderArrow={(direction) => (
-            <Icon
-              name={`angle-${direction}`}
-              size="lg"
-              color={direction === 'right' && monthEndAt > now ? 'textSecondary' : 'tint'}
-            />
-          )}
-          onMonthChange={({ dateString }) => setMonth(startOfMonth(parseISO(dateString)))}
+          theme={CALENDAR_THEME}
           onDayPress={({ dateString }) => selectDay(parseISO(dateString).getTime())}
         />
       </Card>
@@ -95,4 +100,8 @@ export function CalendarSheet({ selectedDayAt, now, onSelectDay, onClose }: Cale
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingHorizontal: 0, paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingHorizontal: 0, paddingVertical: SPACING.sm },
+  weekdays: { flexDirection: 'row', paddingVertical: SPACING.xs },
+  weekday: { flex: 1 },
+});

@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DailySleepChart } from '@/components/sleep/charts/DailySleepChart';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { EqualRow } from '@/components/ui/EqualRow';
-import { IconButton } from '@/components/ui/IconButton';
 import { StatTile } from '@/components/ui/StatTile';
 import { SPACING } from '@/constants/layout';
 import { getDailyAverageMinutes, getLongestSpanMinutes, type SleepDay } from '@/domain/sleep/days';
 import type { SleepDays } from '@/hooks/useSleepDays';
 import { formatMinutes, UNKNOWN_VALUE } from '@/utils/format';
+
+import { PeriodNavigation } from './PeriodNavigation';
 
 interface PeriodCardProps {
   history: SleepDays;
@@ -30,22 +30,6 @@ export function PeriodCard({ history: { days, sessions }, selectedDay, now, onSe
   const lastDayFormat = isSameYear(lastDay.startAt, now) ? 'd MMM' : 'd MMM yyyy';
   return (
     <Card>
-      <View style={styles.navigation}>
-        <IconButton
-          icon="angle-left"
-          label={`Previous ${days.length} days`}
-          onPress={() => onSelectDay(firstDay.startAt - 1)}
-        />
-        <AppText variant="bodyStrong" isCentered style={styles.period}>
-          {`${format(firstDay.startAt, 'd MMM')} – ${format(lastDay.startAt, lastDayFormat)}`}
-        </AppText>
-        <IconButton
-          icon="angle-right"
-          label={`Next ${days.length} days`}
-          isDisabled={lastDay.endAt > now}
-          onPress={() => onSelectDay(lastDay.endAt)}
-        />
-      </View>
       <EqualRow>
         <StatTile
           isOutlined
@@ -60,12 +44,19 @@ export function PeriodCard({ history: { days, sessions }, selectedDay, now, onSe
           value={formatOptionalMinutes(getLongestSpanMinutes(sessions))}
         />
       </EqualRow>
+      {/* The chart's tooltip opens over this row and leaves the tiles readable. */}
+      <View style={styles.navigation}>
+        <PeriodNavigation
+          title={`${format(firstDay.startAt, 'd MMM')} – ${format(lastDay.startAt, lastDayFormat)}`}
+          periodName={`${days.length} days`}
+          hasNext={lastDay.endAt <= now}
+          onPrevious={() => onSelectDay(firstDay.startAt - 1)}
+          onNext={() => onSelectDay(lastDay.endAt)}
+        />
+      </View>
       <DailySleepChart key={firstDay.startAt} days={days} selectedDay={selectedDay} onSelectDay={onSelectDay} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  navigation: { flexDirection: 'row', alignItems: 'center', margin: -SPACING.md },
-  period: { flex: 1 },
-});
+const styles = StyleSheet.create({ navigation: { marginHorizontal: -SPACING.md, marginVertical: -SPACING.sm } });

@@ -8,6 +8,7 @@ import { SessionTimeline } from '@/components/sleep/charts/SessionTimeline';
 import { TrendChart } from '@/components/sleep/charts/TrendChart';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
+import { useLayout } from '@/contexts/LayoutContext';
 import { isBreathingAlarm } from '@/domain/sleep/events';
 import { getGaps } from '@/domain/sleep/gaps';
 import { getSessionRange } from '@/domain/sleep/session';
@@ -15,7 +16,7 @@ import { getTrendRuns } from '@/domain/sleep/trend';
 import type { BreathEvent, SessionRecord } from '@/domain/sleep/types';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 
-import { EVENT_APPEARANCES } from './eventAppearances';
+import { EVENT_TONES } from './eventTones';
 import { TimelineLegend } from './TimelineLegend';
 
 /** The breathing rate with its limits and alarms, above the sleep timeline on the same time axis. */
@@ -25,6 +26,7 @@ export function BreathingCard({
   record: SessionRecord;
 }): ReactNode {
   const { formatTime } = useTimeFormat();
+  const { isTablet } = useLayout();
   const { slowBpm, fastBpm } = session.limits;
   const range = getSessionRange(session);
   const runs = getTrendRuns(trendPoints, 'bpm', getGaps(segments));
@@ -39,7 +41,7 @@ export function BreathingCard({
       <CardHeader title="Breathing rate" detail={runs.length === 0 ? 'No readings' : 'breaths per minute'} />
       <TrendChart
         label="Breathing rate"
-        height={136}
+        height={isTablet ? 220 : 136}
         tone="breathing"
         range={range}
         runs={runs}
@@ -49,7 +51,7 @@ export function BreathingCard({
         markers={events.filter(isBreathingAlarm).map((event) => ({
           at: event.raisedAt,
           value: getExtremeBpm(event),
-          tone: EVENT_APPEARANCES[event.type].tone,
+          tone: EVENT_TONES[event.type],
         }))}
       />
       <View style={styles.timeline}>

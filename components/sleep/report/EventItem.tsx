@@ -10,10 +10,11 @@ import { SPACING } from '@/constants/layout';
 import { isBreathingAlarm } from '@/domain/sleep/events';
 import type { BreathEvent } from '@/domain/sleep/types';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
+import { EVENT_ICONS } from '@/utils/eventIcons';
 import { EVENT_LABELS } from '@/utils/eventLabels';
 import { formatDuration, formatEventDetails } from '@/utils/sleepLabels';
 
-import { EVENT_APPEARANCES } from './eventAppearances';
+import { EVENT_TONES } from './eventTones';
 import { EventWaveformView } from './EventWaveformView';
 
 interface EventItemProps {
@@ -36,7 +37,7 @@ export function EventItem({ event, isExpanded, onToggle, onEditNote }: EventItem
         onPress={() => onToggle()}
         style={styles.header}
       >
-        <IconBadge {...EVENT_APPEARANCES[type]} />
+        <IconBadge icon={EVENT_ICONS[type]} tone={EVENT_TONES[type]} />
         <View style={styles.text}>
           <AppText variant="label">{EVENT_LABELS[type]}</AppText>
           <AppText variant="footnote" color="textSecondary" numberOfLines={isExpanded || !note ? undefined : 1}>

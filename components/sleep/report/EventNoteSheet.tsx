@@ -48,6 +48,8 @@ export function EventNoteSheet({ sessionId, event, onClose }: EventNoteSheetProp
         hint={`Up to ${MAX_NOTE_LENGTH} characters.`}
         placeholder="What did you see?"
         multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
     </FormSheet>
   );

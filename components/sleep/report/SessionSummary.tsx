@@ -48,4 +48,7 @@ export function SessionSummary({ session }: { session: SleepSession }): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'center' }, text: { flex: 1, gap: 2 } });
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+});
