@@ -11,7 +11,7 @@ import type { SleepSession } from '@/domain/sleep/types';
 import { useReportSharing } from '@/hooks/useReportSharing';
 import { useSessionActions } from '@/hooks/useSessionActions';
 import { useSleepQuery } from '@/hooks/useSleepQuery';
-import type { SleepService } from '@/services/sleep/types';
+import type { SessionReference, SleepService } from '@/services/sleep/types';
 
 import type { StackRoutes } from './routes';
 
@@ -22,7 +22,9 @@ export function SessionReportScreen({
   const { report } = useServices();
   const { deleteSession } = useSessionActions();
   const detail = useSleepQuery(useCallback((sleep: SleepService) => sleep.readSession(params), [params]));
-  const { pendingSubject, shareReport } = useReportSharing(report.shareSessionReport);
+  const { pendingSubject, shareReport } = useReportSharing((session: SessionReference) =>
+    report.shareSessionReport(session),
+  );
 
   function deleteAndGoBack(session: SleepSession): void {
     navigation.goBack();

@@ -8,7 +8,7 @@ interface ReportSharing<Subject> {
   shareReport(subject: Subject): void;
 }
 
-/** `share` is a method of the report service. Its failure is shown in a toast. */
+/** A rejection of `share` is shown in a toast. */
 export function useReportSharing<Subject>(share: (subject: Subject) => Promise<void>): ReportSharing<Subject> {
   const showToast = useToast();
   const [pendingSubject, setPendingSubject] = useState<Subject | null>(null);

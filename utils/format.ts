@@ -40,8 +40,8 @@ export function formatStopwatch(secondCount: number): string {
 }
 
 /** "19.4 °C". */
-export function formatTemperature(tempC: number | null, unit: TempUnit, fractionDigitCount = 1): string {
-  return tempC === null ? UNKNOWN_VALUE : `${convertFromCelsius(tempC, unit).toFixed(fractionDigitCount)} °${unit}`;
+export function formatTemperature(tempC: number | null, unit: TempUnit): string {
+  return tempC === null ? UNKNOWN_VALUE : `${convertFromCelsius(tempC, unit).toFixed(1)} °${unit}`;
 }
 
 /** "1 track" or "4 tracks". */

@@ -15,8 +15,8 @@ export function StartButton({ isDisabled, onPress }: { isDisabled: boolean; onPr
   const { colors } = useTheme();
   const { isShort, isTablet } = useLayout();
   const color = isDisabled ? colors.textSecondary : colors.tint;
-  const diameter = isTablet ? 280 : 158;
-  const ringWidth = isTablet ? SPACING.xxxl : 14;
+  const diameter = isTablet ? 260 : 158;
+  const ringWidth = isTablet ? SPACING.xxl : 14;
   const getRingStyle = (opacity: number): ViewStyle => ({
     padding: isShort ? SPACING.sm : ringWidth,
     borderRadius: RADIUS.full,

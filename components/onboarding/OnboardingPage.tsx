@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useLayout } from '@/contexts/LayoutContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useBackButton } from '@/hooks/useBackButton';
 
@@ -23,13 +24,16 @@ function BackButtonHandler({ onBack }: { onBack: () => void }): ReactNode {
 /** Centres its content if it fits, above the page dots and the actions. */
 export function OnboardingPage({ pageIndex, onBack, actions, children }: OnboardingPageProps): ReactNode {
   const styles = useStyles();
+  const { isVeryShort } = useLayout();
   const footer = (
     <>
-      <View accessible role="img" aria-label={`Step ${pageIndex + 1} of ${PAGE_COUNT}`} style={styles.dots}>
-        {Array.from({ length: PAGE_COUNT }, (_, index) => (
-          <View key={index} style={[styles.dot, index === pageIndex && styles.currentDot]} />
-        ))}
-      </View>
+      {!isVeryShort && (
+        <View accessible role="img" aria-label={`Step ${pageIndex + 1} of ${PAGE_COUNT}`} style={styles.dots}>
+          {Array.from({ length: PAGE_COUNT }, (_, index) => (
+            <View key={index} style={[styles.dot, index === pageIndex && styles.currentDot]} />
+          ))}
+        </View>
+      )}
       {actions}
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 
@@ -20,8 +21,8 @@ interface DialogProps {
 export function Dialog({ title, message, onRequestClose = () => {}, children }: DialogProps): ReactNode {
   return (
     <ModalLayer title={title} onRequestClose={onRequestClose}>
-      <View style={styles.container}>
-        <Backdrop onPress={onRequestClose} />
+      <Backdrop onPress={onRequestClose} />
+      <SafeAreaView style={styles.container}>
         <Card role="alertdialog" aria-label={title} style={styles.dialog}>
           <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="section" isCentered>
@@ -33,17 +34,23 @@ export function Dialog({ title, message, onRequestClose = () => {}, children }: 
             <View style={styles.actions}>{children}</View>
           </ScrollView>
         </Card>
-      </View>
+      </SafeAreaView>
     </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
   dialog: {
     width: '100%',
     maxWidth: 400,
-    maxHeight: '95%',
+    maxHeight: '100%',
     padding: 0,
     borderRadius: RADIUS.xl,
   },

@@ -157,7 +157,7 @@ describe('the sound reading', () => {
 
   test('is absent without a signal', async () => {
     const { simulatedMat } = await renderAudio();
-    simulatedMat.setPower(false);
+    await act(async () => simulatedMat.setPower(false));
     await advanceSeconds(5);
     expect(screen.getByLabelText('Sound at the mat: no reading')).toBeOnTheScreen();
   });

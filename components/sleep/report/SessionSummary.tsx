@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { EqualRow } from '@/components/ui/EqualRow';
 import { StatTile } from '@/components/ui/StatTile';
+import { useLayout } from '@/contexts/LayoutContext';
 import { ALARM_TYPES, sumEventCount } from '@/domain/sleep/events';
 import { getWatchedPercent } from '@/domain/sleep/gaps';
 import { getSessionNight } from '@/domain/sleep/night';
@@ -17,11 +18,12 @@ import { formatSessionTimes, formatSessionTitle } from '@/utils/sleepLabels';
 
 export function SessionSummary({ session }: { session: SleepSession }): ReactNode {
   const { uses24HourClock } = useTimeFormat();
+  const { hasLargeText } = useLayout();
   const { startAt } = getSessionNight(session) ?? session;
   const alarmCount = ALARM_TYPES.reduce((sum, type) => sum + sumEventCount([session], type), 0);
   return (
     <>
-      <Card tone="sleep" style={styles.card}>
+      <Card tone="sleep" style={!hasLargeText && styles.row}>
         <View accessible style={styles.text}>
           <AppText variant="overline" color="sleep">
             {`${formatSessionTitle(session)} · ${format(startAt, 'd MMM')}`}
@@ -49,6 +51,6 @@ export function SessionSummary({ session }: { session: SleepSession }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });
