@@ -9,7 +9,7 @@ export interface PreflightFacts {
   areNotificationsAllowed: boolean;
   isAlarmPermissionMissing: boolean;
   isAlarmRouteExternal: boolean;
-  /** From 0 to 1, or null if it is unknown or the app raises it for an alarm. */
+  /** From 0 to 1, or null if it is unknown. The volume override does not count: the watchdog sounds without the app. */
   alarmVolume: number | null;
   matBatteryPercent: number | null;
   /** Null while the phone is charging. */

@@ -7,7 +7,6 @@ import { getDischargingPercent } from '@/domain/monitoring/battery';
 import { findPreflightProblems } from '@/domain/monitoring/preflight';
 import type { PreflightProblem } from '@/domain/monitoring/types';
 import type { MatService } from '@/services/mat/types';
-import type { SettingsService } from '@/services/settings/settingsService';
 
 import type { PhoneReadiness, PreflightService, PreflightState } from './types';
 
@@ -15,12 +14,11 @@ interface Dependencies {
   alarmOutput: AlarmOutput;
   notifier: Notifier;
   deviceControl: DeviceControl;
-  settings: SettingsService;
   mat: MatService;
 }
 
 export function createPreflightService(dependencies: Dependencies): PreflightService {
-  const { alarmOutput, notifier, deviceControl, settings, mat } = dependencies;
+  const { alarmOutput, notifier, deviceControl, mat } = dependencies;
   const store = createStore<PreflightState>(() => ({ readiness: null, matBatteryPercent: null, problems: [] }));
 
   async function readReadiness(): Promise<PhoneReadiness> {
@@ -35,14 +33,13 @@ export function createPreflightService(dependencies: Dependencies): PreflightSer
 
   async function check(): Promise<PreflightProblem[]> {
     const readiness = await readReadiness();
-    const { permission, alarmRoute, volume, canRaiseVolume } = readiness.alarmOutput;
-    const isVolumeRaised = canRaiseVolume && settings.store.getState().settings.isVolumeOverrideEnabled;
+    const { permission, alarmRoute, volume } = readiness.alarmOutput;
     const matBatteryPercent = mat.store.getState().mat?.lastBattery ?? null;
     const problems = findPreflightProblems({
       areNotificationsAllowed: readiness.notificationPermission === 'granted',
       isAlarmPermissionMissing: permission === 'denied' || permission === 'undetermined',
       isAlarmRouteExternal: alarmRoute === 'external',
-      alarmVolume: isVolumeRaised ? null : volume,
+      alarmVolume: volume,
       matBatteryPercent,
       phoneBatteryPercent: getDischargingPercent(readiness.phoneBattery),
     });
