@@ -11,7 +11,9 @@ export function watchLinkProblem(
   let problem: LinkProblem | null = null;
 
   function updateProblem(isLinkDown: boolean): void {
-    const linkProblem = mat.store.getState().bluetoothState === 'ready' ? 'linkLost' : 'bluetoothOff';
+    const { bluetoothState } = mat.store.getState();
+    // The state is undetermined for a moment after every launch on iOS.
+    const linkProblem = bluetoothState === 'ready' || bluetoothState === 'undetermined' ? 'linkLost' : 'bluetoothOff';
     const nextProblem = isLinkDown ? linkProblem : null;
     if (nextProblem === problem) return;
     problem = nextProblem;

@@ -69,6 +69,12 @@ describe('the disconnect alarm', () => {
     expect(await advanceUntilAlarm('disconnect')).toMatchObject({ cause });
   });
 
+  it('does not name Bluetooth while iOS has not yet reported its state', async () => {
+    await startMonitoring();
+    phone.mat.setBluetoothState('undetermined');
+    expect((await advanceUntilAlarm('disconnect')).cause).toBe('linkLost');
+  });
+
   it('stops naming Bluetooth once it is on again', async () => {
     await startMonitoring();
     phone.mat.setBluetoothState('off');
