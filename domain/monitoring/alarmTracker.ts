@@ -3,7 +3,7 @@ import type { EventType, SignalLossCause } from '@/domain/sleep/types';
 import { SECOND_MS } from '@/domain/time';
 
 import { ALARM_RULES, compareAlarms, getSoundingAlarm } from './alarmRules';
-import type { Alarm, BatterySource } from './types';
+import type { Alarm, BatterySource, SavedAlarm } from './types';
 
 const REALARM_DELAY_MS = 60 * SECOND_MS;
 const ACKNOWLEDGE_GUARD_MS = SECOND_MS;
@@ -23,6 +23,8 @@ export interface AlarmTracker {
   /** Whether each condition is raised and has not ended. */
   readonly isActive: Readonly<Record<Condition, boolean>>;
   raise(condition: Condition, now: number, onset: AlarmOnset): void;
+  /** Sounds an alarm of an earlier process until Acknowledge. Its condition is not active. */
+  restore(alarm: SavedAlarm): void;
   clear(condition: Condition, now: number): void;
   /** Ends a condition whose outcome is unknown. An alarm that is sounding goes on, and is never marked as cleared. */
   abandon(condition: Condition): void;
@@ -121,6 +123,9 @@ export function createAlarmTracker({ createId, onEvent }: AlarmTrackerOptions): 
       soundAlarm(condition, alarm, now);
       onEvent(alarm);
     },
+
+    restore: (alarm) =>
+      storeAlarm(alarm.type, { ...alarm, isSounding: true, realarmAt: null, cause: null, batterySource: null }),
 
     clear(condition, now) {
       const alarm = deactivate(condition);

@@ -8,7 +8,7 @@ import { createNoticeTracker } from './noticeTracker';
 import { createSession, type Session } from './session';
 import { createSignalTracker, DISCONNECT_DELAY_MS, type LinkProblem } from './signalTracker';
 import { getReadings, getRoundedBpm, getStatus } from './status';
-import type { Alarm, MonitorReadings, MonitorStatus, Notice, SessionEnd, RecorderCommand } from './types';
+import type { Alarm, MonitorReadings, MonitorStatus, Notice, SessionEnd, RecorderCommand, SavedAlarm } from './types';
 
 export interface MonitorState {
   status: MonitorStatus;
@@ -44,14 +44,23 @@ export interface MonitorOptions {
   settings: Settings;
   /** Continues a session that an earlier process left active, which is in a `noSignal` segment. */
   isResumingSession: boolean;
+  /** The breathing alarms that an earlier process left sounding. */
+  savedAlarms?: readonly SavedAlarm[];
   createId(): string;
 }
 
-export function createMonitor({ startAt, isResumingSession, createId, ...options }: MonitorOptions): Monitor {
+export function createMonitor({
+  startAt,
+  isResumingSession,
+  savedAlarms = [],
+  createId,
+  ...options
+}: MonitorOptions): Monitor {
   const pendingCommands: RecorderCommand[] = [];
   const signal = createSignalTracker(startAt);
   const notices = createNoticeTracker();
   const alarms = createAlarmTracker({ createId, onEvent: recordEvent });
+  savedAlarms.forEach(alarms.restore);
   const state: MonitorState = {
     status: 'finding',
     isWatching: false,
@@ -64,8 +73,8 @@ export function createMonitor({ startAt, isResumingSession, createId, ...options
   let session: Session | null = isResumingSession
     ? createSession({ kind: 'noSignal', cause: 'appStopped', startAt }, settings)
     : null;
-  /** Alarms that outlasted the previous session, whose events still take an acknowledgement and an end. */
-  let outlastingAlarmIds: string[] = [];
+  /** Alarms that outlasted the previous session or process, whose events still take an acknowledgement and an end. */
+  let outlastingAlarmIds = isResumingSession ? savedAlarms.map((alarm) => alarm.id) : [];
 
   function recordEvent(alarm: Alarm): void {
     const isOfSession = session !== null && alarm.raisedAt >= session.startAt;

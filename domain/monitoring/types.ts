@@ -32,6 +32,11 @@ export interface Alarm {
   batterySource: BatterySource | null;
 }
 
+/** What a later process needs to sound a breathing alarm again. */
+export type SavedAlarm = Omit<Alarm, 'isSounding' | 'realarmAt' | 'cause' | 'batterySource'> & {
+  type: 'apnea' | 'slow' | 'fast';
+};
+
 export const NOTICES = ['matBatteryLow', 'phoneBatteryLow', 'roomCold', 'roomWarm', 'offMat'] as const;
 export type Notice = (typeof NOTICES)[number];
 

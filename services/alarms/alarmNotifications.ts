@@ -1,3 +1,4 @@
+import type { AlarmOutput } from '@/adapters/alarmOutput/types';
 import type { NotificationRequest, Notifier } from '@/adapters/notifier/types';
 import { NOTICES, type Notice } from '@/domain/monitoring/types';
 import { SECOND_MS } from '@/domain/time';
@@ -28,7 +29,7 @@ function getNoticeId(notice: Notice): string {
 /** A notification accompanies the alarm sound or a banner, which do not depend on it. */
 function ignoreFailure(): void {}
 
-export function createAlarmNotifications(notifier: Notifier): AlarmNotifications {
+export function createAlarmNotifications(notifier: Notifier, alarmOutput: AlarmOutput): AlarmNotifications {
   const repeatInterval = createWallClockInterval(REPEAT_INTERVAL_MS);
   let alarmContent: AlarmContent | null = null;
   let postedNotices: readonly Notice[] = [];
@@ -43,7 +44,8 @@ export function createAlarmNotifications(notifier: Notifier): AlarmNotifications
 
   function postAlarm(content: AlarmContent): void {
     repeatInterval.restart();
-    postNotification({ ...content, id: ALARM_ID, kind: 'alarm' });
+    const sound = alarmOutput.shouldMuteNotification() ? null : content.sound;
+    postNotification({ ...content, sound, id: ALARM_ID, kind: 'alarm' });
   }
 
   return {

@@ -34,7 +34,7 @@ function getAlarmRequest({ type }: Alarm, settings: Settings): AlarmRequest {
 export function createAlarmService(dependencies: Dependencies): AlarmService {
   const { alarmOutput, notifier, deviceControl, settings, audio } = dependencies;
   const store = createStore<AlarmTestState>(() => ({ testSound: null }));
-  const notifications = createAlarmNotifications(notifier);
+  const notifications = createAlarmNotifications(notifier, alarmOutput);
   const scheduledAlarms = createScheduledAlarms(alarmOutput, () => getSettings().alarmSound);
   let soundingAlarm: Alarm | null = null;
   let testTimer: ReturnType<typeof setTimeout> | undefined;
@@ -93,6 +93,9 @@ export function createAlarmService(dependencies: Dependencies): AlarmService {
     setSoundingAlarm,
     setNotices: notifications.setNotices,
     scheduleDisconnectAlarm: scheduledAlarms.scheduleDisconnectAlarm,
+    postponeWatchdogIfDue: scheduledAlarms.postponeWatchdogIfDue,
+    cancelWatchdog: scheduledAlarms.cancelWatchdog,
+    repeatNotificationIfDue: notifications.repeatIfDue,
 
     startTest(sound) {
       if (soundingAlarm !== null) return;
@@ -102,16 +105,11 @@ export function createAlarmService(dependencies: Dependencies): AlarmService {
       store.setState({ testSound: sound });
     },
 
-    handleTick() {
-      scheduledAlarms.postponeWatchdogIfDue();
-      notifications.repeatIfDue();
-    },
-
-    reset() {
+    cancelAlarms() {
       soundingAlarm = null;
       endTest();
       setOutput(null);
-      scheduledAlarms.cancelAll();
+      scheduledAlarms.scheduleDisconnectAlarm(null);
       notifications.cancelAll();
     },
   };

@@ -22,8 +22,10 @@ export interface AlarmService {
   setNotices(notices: readonly Notice[]): void;
   /** Hands the disconnect alarm to the OS, in case the process is suspended before it is due. Null takes it back. */
   scheduleDisconnectAlarm(delayMs: number | null): void;
-  /** Called about once a second while monitoring runs. Postpones the watchdog and repeats the alarm's notification. */
-  handleTick(): void;
-  /** Stops the sound and withdraws every alarm and notice from the OS, including those of an earlier process. */
-  reset(): void;
+  /** This and `repeatNotificationIfDue` are called about once a second while monitoring runs. */
+  postponeWatchdogIfDue(): void;
+  repeatNotificationIfDue(): void;
+  /** Stops the sound and withdraws every alarm and notice except the watchdog, also those of an earlier process. */
+  cancelAlarms(): void;
+  cancelWatchdog(): void;
 }

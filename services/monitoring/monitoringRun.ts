@@ -5,7 +5,7 @@ import type { MatLink } from '@/adapters/matLink/types';
 import type { MatStatus } from '@/domain/mat/types';
 import { getSoundingAlarm } from '@/domain/monitoring/alarmRules';
 import { getDischargingPercent } from '@/domain/monitoring/battery';
-import { createMonitor } from '@/domain/monitoring/monitor';
+import { createMonitor, type MonitorState } from '@/domain/monitoring/monitor';
 import { createMonitoringClock } from '@/domain/monitoring/monitoringClock';
 import type { MonitorReadings } from '@/domain/monitoring/types';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
@@ -16,7 +16,7 @@ import type { SessionRecorder } from '@/services/sleep/types';
 import type { StorageService } from '@/services/storage/storageService';
 
 import { watchLinkProblem } from './linkWatcher';
-import { checkpointCollection } from './monitoringRepository';
+import { checkpointCollection, selectAlarmsToSave, type Checkpoint } from './monitoringRepository';
 import { runRecorderCommand } from './recorderCommands';
 import type { MonitoringState } from './types';
 
@@ -38,6 +38,8 @@ export interface RunOptions {
   startAt: number;
   matId: string;
   isResumingSession: boolean;
+  /** That of the process whose monitoring this run resumes, or null. */
+  checkpoint: Checkpoint | null;
   onStateChange(state: Pick<MonitoringState, 'now' | 'status' | 'readings' | 'alarms' | 'notices'>): void;
   onWaveformSamples(samples: readonly number[]): void;
 }
@@ -50,17 +52,20 @@ export interface MonitoringRun {
 
 export function startMonitoringRun(dependencies: RunDependencies, options: RunOptions): MonitoringRun {
   const { deviceControl, storage, settings, mat, sleep, alarms } = dependencies;
-  const { startAt, matId, isResumingSession } = options;
+  const { startAt, matId, isResumingSession, checkpoint } = options;
   const clock = createMonitoringClock(startAt, { monotonicMs: performance.now(), wallClockAt: Date.now() });
   const monitor = createMonitor({
     startAt,
     isResumingSession,
+    savedAlarms: checkpoint?.soundingAlarms,
     settings: settings.store.getState().settings,
     createId: nanoid,
   });
   const { state, pendingCommands } = monitor;
-  let appliedState = { ...state };
+  let appliedState: MonitorState = { ...state, alarms: [] };
   let isStopped = false;
+  // Processes that each crash before they could detect apnea must not keep postponing the watchdog.
+  let isCrashLoopPossible = checkpoint?.isFirstMinute ?? false;
   let idleTimer = setTimeout(evaluateIfIdle, MAX_IDLE_MS);
   let lastEvaluationAt = startAt;
   let lastWallClockAt = Date.now();
@@ -81,9 +86,26 @@ export function startMonitoringRun(dependencies: RunDependencies, options: RunOp
     return now - ((now - startAt) % intervalMs) + intervalMs;
   }
 
+  function isFirstMinute(now: number): boolean {
+    return now - startAt < MINUTE_MS;
+  }
+
+  function saveCheckpoint(now: number): void {
+    nextCheckpointAt = getNextDueAt(now, MINUTE_MS);
+    void storage.write(checkpointCollection, {
+      savedAt: Date.now(),
+      monitoringClockAt: now,
+      isFirstMinute: isFirstMinute(now),
+      soundingAlarms: selectAlarmsToSave(state.alarms),
+    });
+  }
+
   function applyAlarmChanges(now: number): void {
     const { disconnectAlarmAt } = state;
-    if (state.alarms !== appliedState.alarms) alarms.setSoundingAlarm(getSoundingAlarm(state.alarms));
+    if (state.alarms !== appliedState.alarms) {
+      alarms.setSoundingAlarm(getSoundingAlarm(state.alarms));
+      nextCheckpointAt = now;
+    }
     if (state.notices !== appliedState.notices) alarms.setNotices(state.notices);
     if (disconnectAlarmAt !== appliedState.disconnectAlarmAt) {
       alarms.scheduleDisconnectAlarm(disconnectAlarmAt === null ? null : disconnectAlarmAt - now);
@@ -104,15 +126,13 @@ export function startMonitoringRun(dependencies: RunDependencies, options: RunOp
 
   function handleTick(now: number, { bpm, soundDb, tempC }: MonitorReadings): void {
     nextTickAt = getNextDueAt(now, SECOND_MS);
-    alarms.handleTick();
+    isCrashLoopPossible &&= isFirstMinute(now) && !deviceControl.isForeground();
+    if (!isCrashLoopPossible) alarms.postponeWatchdogIfDue();
+    alarms.repeatNotificationIfDue();
     sleep.recordTick(now, soundDb === null || tempC === null ? null : { bpm, soundDb, tempC });
     if (now >= nextBatteryPollAt) {
       nextBatteryPollAt = getNextDueAt(now, BATTERY_POLL_INTERVAL_MS);
       void pollPhoneBattery();
-    }
-    if (now >= nextCheckpointAt) {
-      nextCheckpointAt = getNextDueAt(now, MINUTE_MS);
-      void storage.write(checkpointCollection, { savedAt: Date.now(), monitoringClockAt: now });
     }
   }
 
@@ -130,6 +150,7 @@ export function startMonitoringRun(dependencies: RunDependencies, options: RunOp
     if (pendingCommands.length > 0) runPendingCommands();
     if (readings === null) return;
     if (isTickDue) handleTick(now, readings);
+    if (now >= nextCheckpointAt) saveCheckpoint(now);
     options.onStateChange({ now, readings, status: state.status, alarms: state.alarms, notices: state.notices });
   }
 
@@ -180,7 +201,8 @@ export function startMonitoringRun(dependencies: RunDependencies, options: RunOp
       isStopped = true;
       clearTimeout(idleTimer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      alarms.reset();
+      alarms.cancelAlarms();
+      alarms.cancelWatchdog();
       void storage.remove(checkpointCollection);
       monitor.stop(getNow());
       runPendingCommands();

@@ -7,7 +7,7 @@ import type { AudioService } from '@/services/audio/audioService';
 import { STATUS_LABELS } from '@/utils/monitorLabels';
 
 import { checkpointCollection, type Checkpoint } from './monitoringRepository';
-import { startMonitoringRun, type MonitoringRun, type RunDependencies } from './monitoringRun';
+import { startMonitoringRun, type MonitoringRun, type RunDependencies, type RunOptions } from './monitoringRun';
 import type { MonitoringService, MonitoringState } from './types';
 
 const RESUME_TIMEOUT_MS = 10 * MINUTE_MS;
@@ -45,11 +45,16 @@ export function createMonitoringService(dependencies: Dependencies): MonitoringS
     showBackgroundStatus();
   }
 
-  function startRun(matId: string, startAt: number, isResumingSession: boolean): void {
+  /** The app can be launched in the background, where the watchdog of an earlier process must go on sounding. */
+  function cancelAlarmsIfIdleInForeground(): void {
+    if (run !== null || !deviceControl.isForeground()) return;
+    alarms.cancelAlarms();
+    alarms.cancelWatchdog();
+  }
+
+  function startRun(options: Omit<RunOptions, 'onStateChange' | 'onWaveformSamples'>): void {
     run = startMonitoringRun(dependencies, {
-      matId,
-      startAt,
-      isResumingSession,
+      ...options,
       onWaveformSamples: waveformSamples.emit,
       onStateChange(state) {
         const previousStatus = store.getState().status;
@@ -63,29 +68,27 @@ export function createMonitoringService(dependencies: Dependencies): MonitoringS
     void startBackgroundMonitoring();
   }
 
-  function resumeOrInterrupt({ savedAt, monitoringClockAt }: Checkpoint, sessionEndAt: number | null): void {
+  function resumeOrInterrupt(checkpoint: Checkpoint, sessionEndAt: number | null): void {
+    const { savedAt, monitoringClockAt } = checkpoint;
     const matId = mat.store.getState().mat?.id;
     // The result is negative if the wall clock was set back.
     const elapsedMs = Date.now() - savedAt;
     if (matId === undefined || Math.abs(elapsedMs) > RESUME_TIMEOUT_MS) {
       sleep.closeAbandonedSession();
       store.setState({ interruptedAt: savedAt });
-      // iOS can launch the app in the background, where the watchdog must keep telling the parent.
-      if (deviceControl.isForeground()) alarms.reset();
       return;
     }
     const startAt = Math.max(monitoringClockAt + Math.max(0, elapsedMs), sessionEndAt ?? 0);
-    alarms.reset();
+    // The watchdog stays until the run postpones it, in case resuming fails.
+    alarms.cancelAlarms();
     sleep.resumeAbandonedSession(startAt);
-    startRun(matId, startAt, sessionEndAt !== null);
+    startRun({ matId, startAt, checkpoint, isResumingSession: sessionEndAt !== null });
   }
 
   deviceControl.onForegroundChange((isForeground) => {
-    if (!isForeground) return;
-    const { canRunInBackground, interruptedAt } = store.getState();
     // Android lets an app start a foreground service only from the foreground.
-    if (!canRunInBackground) void startBackgroundMonitoring();
-    if (interruptedAt !== null) alarms.reset();
+    if (isForeground && !store.getState().canRunInBackground) void startBackgroundMonitoring();
+    cancelAlarmsIfIdleInForeground();
   });
 
   return {
@@ -101,17 +104,19 @@ export function createMonitoringService(dependencies: Dependencies): MonitoringS
       if (checkpoint !== null) {
         resumeOrInterrupt(checkpoint, sessionEndAt);
       } else if (sessionEndAt !== null) {
-        resumeOrInterrupt({ savedAt: sessionEndAt, monitoringClockAt: sessionEndAt }, sessionEndAt);
-      } else {
-        alarms.reset();
+        resumeOrInterrupt(
+          { savedAt: sessionEndAt, monitoringClockAt: sessionEndAt, isFirstMinute: false, soundingAlarms: [] },
+          sessionEndAt,
+        );
       }
+      cancelAlarmsIfIdleInForeground();
     },
 
     start() {
       if (run !== null) return;
       const pairedMat = mat.store.getState().mat;
       if (pairedMat === null) throw new Error('Monitoring cannot start without a paired mat.');
-      startRun(pairedMat.id, Date.now(), false);
+      startRun({ matId: pairedMat.id, startAt: Date.now(), checkpoint: null, isResumingSession: false });
     },
 
     stop() {

@@ -78,6 +78,10 @@ export async function raiseApnea(): Promise<Alarm> {
   return alarm;
 }
 
+export function throwSimulatedError(): never {
+  throw new Error('Simulated failure.');
+}
+
 export function readSessions(): Promise<SessionDetail[]> {
   const range = { startAt: DEFAULT_START_AT - 24 * HOUR_MS, endAt: DEFAULT_START_AT + 24 * HOUR_MS };
   return readSessionDetails(phone.services.sleep, range);

@@ -1,13 +1,18 @@
 import { DEFAULT_START_AT } from '@/scripts/simulation/simulatedPhone';
 
 import {
+  acknowledge,
   advanceSeconds,
   getSoundingTitle,
   getState,
+  launchApp,
   phone,
+  raiseApnea,
+  readEvents,
   readSessions,
   readTimeline,
   startMonitoring,
+  throwSimulatedError,
 } from './monitoringHarness';
 
 async function killFor(secondCount: number): Promise<void> {
@@ -69,6 +74,100 @@ describe('within 10 min of the last save', () => {
     await advanceSeconds(2);
     expect(await readSessions()).toMatchObject([{ session: { state: 'active' } }]);
   });
+});
+
+describe('an apnea alarm at the time of the kill', () => {
+  beforeEach(async () => {
+    await startMonitoring();
+    phone.deviceControl.setForeground(false);
+    await raiseApnea();
+    phone.mat.setBreathingRate(40);
+  });
+
+  it('sounds again as soon as monitoring resumes', async () => {
+    await killFor(5);
+    expect(getSoundingTitle()).toBe('No breathing');
+  });
+
+  it('still says that breathing had returned', async () => {
+    await advanceSeconds(10);
+    await killFor(5);
+    expect(phone.notifier.delivered[0].body).toContain('Breathing has returned');
+  });
+
+  it('logs a later Acknowledge in its own event', async () => {
+    await killFor(5);
+    acknowledge();
+    expect(await readEvents('apnea')).toMatchObject([{ acknowledgedAt: expect.any(Number) }]);
+  });
+
+  it('stays silent if it was acknowledged', async () => {
+    acknowledge();
+    await killFor(5);
+    expect(getSoundingTitle()).toBeNull();
+  });
+});
+
+describe('in the background', () => {
+  async function crashRepeatedly(): Promise<void> {
+    for (let index = 0; index < 4; index += 1) {
+      await killFor(1);
+      await advanceSeconds(12);
+    }
+  }
+
+  beforeEach(async () => {
+    await startMonitoring();
+    await advanceSeconds(30);
+    phone.deviceControl.setForeground(false);
+  });
+
+  it('one crash does not sound the watchdog', async () => {
+    await killFor(1);
+    await advanceSeconds(120);
+    expect(phone.alarmOutput.fireHistory).toEqual([]);
+  });
+
+  it('crashes too frequent to detect apnea sound the watchdog', async () => {
+    await crashRepeatedly();
+    expect(phone.alarmOutput.firedAlarms[0]?.title).toBe('Monitoring has stopped');
+  });
+
+  it('the watchdog is postponed again once a process has lasted a minute', async () => {
+    await crashRepeatedly();
+    await advanceSeconds(60);
+    expect(phone.alarmOutput.firedAlarms).toEqual([]);
+  });
+
+  it('a crash does not sound the watchdog if the parent has opened the app since', async () => {
+    await killFor(1);
+    await killFor(1);
+    phone.deviceControl.setForeground(true);
+    await advanceSeconds(2);
+    phone.deviceControl.setForeground(false);
+    await advanceSeconds(120);
+    expect(phone.alarmOutput.fireHistory).toEqual([]);
+  });
+
+  it('an exception while resuming leaves the watchdog pending', async () => {
+    await phone.kill();
+    // The first subscription is the mat service's, and the second is that of the resumed run.
+    jest
+      .spyOn(phone.mat.link, 'onStatus')
+      .mockReturnValueOnce(() => {})
+      .mockImplementation(throwSimulatedError);
+    await expect(phone.launch()).rejects.toThrow();
+    expect(phone.alarmOutput.pendingAlarms[0]?.title).toBe('Monitoring has stopped');
+  });
+});
+
+it('keeps the watchdog in a background launch that finds nothing saved', async () => {
+  await launchApp();
+  phone.keyValueStorage.areWritesFailing = true;
+  phone.services.monitoring.start();
+  phone.deviceControl.setForeground(false);
+  await killFor(60);
+  expect(phone.alarmOutput.firedAlarms[0]?.title).toBe('Monitoring has stopped');
 });
 
 describe('later than that', () => {
