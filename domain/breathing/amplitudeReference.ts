@@ -25,6 +25,7 @@ const MAXIMUM_STEADY_RATIO = 3;
 
 /** Longer than a breath at 8 BPM and shorter than the shortest apnea delay. */
 const PROVISIONAL_TIMEOUT_SEC = 8;
+/** More cycles than this without steady breathing are irregular breathing, not one movement. */
 const MAXIMUM_PROVISIONAL_COUNT = 100;
 
 export interface AmplitudeReference {
@@ -35,7 +36,8 @@ export interface AmplitudeReference {
 
 /**
  * The larger of a long quantile of all cycles, which resists movement and shallow stretches, and a short median of steady
- * cycles, which follows a stronger signal within a minute. Only breaths update either, so nothing decays during a pause.
+ * cycles, which follows a stronger signal within a minute. Only breaths update either, so an established reference does
+ * not decay during a pause.
  */
 export function createAmplitudeReference(): AmplitudeReference {
   const steadyMedian = createSlidingQuantile(STEADY_WINDOW_SIZE, 0.5);
@@ -46,7 +48,7 @@ export function createAmplitudeReference(): AmplitudeReference {
   let matchCount = 0;
   // Before any steady breathing, every cycle may have been the movement of putting the baby down. If a gap follows such
   // a start, the reference is discarded, once.
-  let isProvisional = true;
+  let state: 'provisional' | 'discarded' | 'established' = 'provisional';
 
   function computeReference(): number {
     if (steadyMedian.getCount() === 0) return longQuantile.getValue();
@@ -57,8 +59,11 @@ export function createAmplitudeReference(): AmplitudeReference {
 
   return {
     addBreath(amplitude, intervalSec) {
-      // The range over a gap can hold the end of the movement that was just discarded.
-      if (longQuantile.getCount() === 0 && intervalSec > PROVISIONAL_TIMEOUT_SEC) return;
+      if (state === 'discarded') {
+        // This cycle's range still holds the end of the discarded movement.
+        state = 'established';
+        return;
+      }
       const isMatch =
         amplitude < MOVEMENT_AMPLITUDE &&
         getRelativeDifference(amplitude, lastAmplitude) <= STEADY_TOLERANCE &&
@@ -71,13 +76,13 @@ export function createAmplitudeReference(): AmplitudeReference {
       longQuantile.add(clampedAmplitude);
       if (matchCount >= STEADY_MATCH_COUNT) steadyMedian.add(clampedAmplitude);
       reference = computeReference();
-      if (steadyMedian.getCount() > 0 || longQuantile.getCount() > MAXIMUM_PROVISIONAL_COUNT) isProvisional = false;
+      if (steadyMedian.getCount() > 0 || longQuantile.getCount() > MAXIMUM_PROVISIONAL_COUNT) state = 'established';
     },
     getAmplitude(elapsedSec) {
-      if (isProvisional && elapsedSec > PROVISIONAL_TIMEOUT_SEC && reference > INITIAL_AMPLITUDE) {
+      if (state === 'provisional' && elapsedSec > PROVISIONAL_TIMEOUT_SEC && reference > INITIAL_AMPLITUDE) {
         longQuantile.clear();
         reference = INITIAL_AMPLITUDE;
-        isProvisional = false;
+        state = 'discarded';
       }
       return reference;
     },

@@ -9,7 +9,7 @@ const MINIMUM_PERIOD_RATIO = 1.3;
 /** A peak is clear when its rise is at least this multiple of the threshold. */
 const CLEAR_RISE_RATIO = 1.25;
 /** Peaks that two bands place within this many periods of the lower cutoff are the same breath. */
-const DUPLICATE_PERIOD_RATIO = 0.45;
+const DUPLICATE_PERIOD_RATIO = MINIMUM_PERIOD_RATIO / 2;
 /** Allows 200 a minute, so that a heartbeat mistaken for breathing reads as fast and is not halved to a normal rate. */
 const REFRACTORY_SEC = 0.3;
 
@@ -26,6 +26,7 @@ export interface BandSelector {
   push(sample: number, timeSec: number, threshold: number): number | null;
   /** Returns the latest output of the widest band's filter. */
   getWideValue(): number;
+  /** Returns whether the latest reported peak came from the widest band. */
   isWideSelected(): boolean;
   /** Discards the cycle in progress. The next sample is near 0. */
   reset(): void;
@@ -53,7 +54,8 @@ export function createBandSelector(): BandSelector {
     return !isOverridden && (band === bands[0] || band.rhythm.isRegular());
   }
 
-  function handlePeak(band: Band, peakSec: number, timeSec: number, threshold: number): boolean {
+  /** Updates the band's rhythm, and returns whether the peak is reported. */
+  function acceptPeak(band: Band, peakSec: number, timeSec: number, threshold: number): boolean {
     if (peakSec - band.lastPeakSec < REFRACTORY_SEC) return false;
     // The selection from before this peak applies, because the other bands may have confirmed the same breath already.
     const isSelected = canReport(band, timeSec);
@@ -74,8 +76,8 @@ export function createBandSelector(): BandSelector {
         const value = band.filter.apply(sample);
         if (index === 0) wideValue = value;
         const peakSec = band.peakFinder.push(value, timeSec, threshold);
-        if (peakSec !== null && handlePeak(band, peakSec - getLowPassDelaySec(band.cutoffHz), timeSec, threshold))
-          hasPeak = true;
+        if (peakSec === null) continue;
+        if (acceptPeak(band, peakSec - getLowPassDelaySec(band.cutoffHz), timeSec, threshold)) hasPeak = true;
       }
       return hasPeak ? reportedSec : null;
     },

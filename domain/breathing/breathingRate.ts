@@ -13,6 +13,7 @@ export interface BreathingRate {
 export function createBreathingRate(): BreathingRate {
   const windowTimesSec: number[] = [];
   let firstBreathSec = Infinity;
+  let lastBreathSec = 0;
   let breathCount = 0;
 
   function isWindowFull(timeSec: number): boolean {
@@ -24,7 +25,7 @@ export function createBreathingRate(): BreathingRate {
   }
 
   function computeIntervalBpm(timeSec: number): number {
-    const closedIntervalRate = (breathCount - 1) / (windowTimesSec[breathCount - 1] - firstBreathSec);
+    const closedIntervalRate = (breathCount - 1) / (lastBreathSec - firstBreathSec);
     // An overdue breath lowers the rate as if it came now.
     const openIntervalRate = breathCount / (timeSec - firstBreathSec);
     return Math.round(60 * Math.min(closedIntervalRate, openIntervalRate));
@@ -33,6 +34,7 @@ export function createBreathingRate(): BreathingRate {
   return {
     addBreath(confirmedSec) {
       firstBreathSec = Math.min(firstBreathSec, confirmedSec);
+      lastBreathSec = confirmedSec;
       breathCount += 1;
       dropExpiredBreaths(confirmedSec);
       windowTimesSec.push(confirmedSec);

@@ -5,7 +5,7 @@ export interface BreathingLimits {
 }
 
 export interface BreathingAssessment {
-  /** Breaths per minute, or null while the rate is unknown. */
+  /** Breaths per minute, or null while the rate is unknown. During steady slow breathing, that breathing's rate. */
   bpm: number | null;
   /** Time of the latest breath's peak, or null before the first breath. */
   lastBreathSec: number | null;

@@ -1,0 +1,71 @@
+import { createAmplitudeReference, type AmplitudeReference } from '@/domain/breathing/amplitudeReference';
+
+function addSteadyCycles(reference: AmplitudeReference, count: number, amplitude: number): void {
+  for (let index = 0; index < count; index += 1) reference.addBreath(amplitude, 1.5);
+}
+
+function addMovementCycles(reference: AmplitudeReference, count: number): void {
+  for (let index = 0; index < count; index += 1) reference.addBreath(12_000, index % 2 === 0 ? 0.5 : 2);
+}
+
+function createTrainedReference(amplitude: number): AmplitudeReference {
+  const reference = createAmplitudeReference();
+  addSteadyCycles(reference, 100, amplitude);
+  return reference;
+}
+
+it('does not decay during a pause', () => {
+  expect(createTrainedReference(4000).getAmplitude(600)).toBe(4000);
+});
+
+it('ignores a burst of movement', () => {
+  const reference = createTrainedReference(2000);
+  addMovementCycles(reference, 60);
+  expect(reference.getAmplitude(0)).toBe(2000);
+});
+
+it('stays within three times the steady amplitude during a long movement', () => {
+  const reference = createTrainedReference(1000);
+  addMovementCycles(reference, 2000);
+  expect(reference.getAmplitude(0)).toBe(3000);
+});
+
+it('does not take a regular cycle above 16,000 counts for steady breathing', () => {
+  const reference = createTrainedReference(1000);
+  addSteadyCycles(reference, 60, 30_000);
+  expect(reference.getAmplitude(0)).toBe(1000);
+});
+
+it('ignores a shallow stretch', () => {
+  const reference = createTrainedReference(4000);
+  addSteadyCycles(reference, 60, 1500);
+  expect(reference.getAmplitude(0)).toBe(4000);
+});
+
+it('follows a lasting fall in amplitude', () => {
+  const reference = createTrainedReference(4000);
+  addSteadyCycles(reference, 200, 1500);
+  expect(reference.getAmplitude(0)).toBe(1500);
+});
+
+it('follows a stronger steady signal within 40 breaths', () => {
+  const reference = createTrainedReference(2000);
+  addSteadyCycles(reference, 40, 6000);
+  expect(reference.getAmplitude(0)).toBe(5400);
+});
+
+describe('after a start with only movement', () => {
+  it('is discarded by a gap of more than 8 s', () => {
+    const reference = createAmplitudeReference();
+    addMovementCycles(reference, 20);
+    expect([reference.getAmplitude(8), reference.getAmplitude(8.1)]).toEqual([8000, 2000]);
+  });
+
+  it('is discarded only once', () => {
+    const reference = createAmplitudeReference();
+    addMovementCycles(reference, 20);
+    reference.getAmplitude(9);
+    addMovementCycles(reference, 20);
+    expect(reference.getAmplitude(9)).toBe(8000);
+  });
+});
