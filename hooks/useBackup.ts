@@ -91,6 +91,8 @@ export function useBackup(): BackupActions {
     if (!isConfirmed) return;
     try {
       await runWithProgress('Deleting', backup.deleteAllData);
+      // Replaces a pending Undo, which would write its record into the emptied storage.
+      showToast({ message: 'All data deleted' });
     } catch (error) {
       await showError(
         'Could not delete everything',

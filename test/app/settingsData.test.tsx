@@ -70,6 +70,16 @@ describe('Delete all data', () => {
     expect(getHeading('Welcome to Lulltide')).toBeOnTheScreen();
   });
 
+  it('withdraws a pending Undo', async () => {
+    await renderApp();
+    await openTab('Feeding');
+    await press('Log feed now');
+    await openTab('Settings');
+    await press('Delete all data');
+    await press('Delete everything');
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('reports a failure', async () => {
     const { keyValueStorage } = await renderSettings();
     keyValueStorage.remainingWriteCount = 0;

@@ -17,7 +17,7 @@ test('Test alarm loops the bundled sound and then stops', async ({ page }) => {
   // The paused clock keeps the test from ending while the sound loads.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
 
-  await page.getByRole('button', { name: /^Test alarm/ }).click();
+  await page.getByRole('button', { name: 'Play test alarm' }).click();
   await expect.poll(() => getPlayback(page)).toEqual({ paused: false, loop: true, duration: 16, hasAdvanced: true });
 
   await page.clock.resume();

@@ -17,8 +17,7 @@ test('the waveform moves', async ({ page }) => {
   await expect(waveform.locator('canvas')).toBeVisible();
   await page.waitForTimeout(1000);
   const firstFrame = await waveform.screenshot();
-  await page.waitForTimeout(500);
-  expect((await waveform.screenshot()).equals(firstFrame)).toBe(false);
+  await expect.poll(async () => (await waveform.screenshot()).equals(firstFrame)).toBe(false);
 });
 
 test('the alarm sound plays until Acknowledge', async ({ page }) => {

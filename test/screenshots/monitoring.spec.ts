@@ -75,6 +75,24 @@ for (const [scenario, seconds] of [
   });
 }
 
+test('two alarms at once', async ({ page }) => {
+  await openApp(page);
+  await startMonitoring(page);
+  await playScenario(page, 'longApnea', 24);
+  await page.evaluate(() => lulltide.simulatedMat.setPower(false));
+  await advanceSeconds(page, 8);
+  await capture(page, 'alarm-several');
+});
+
+test('failed write and interrupted monitoring', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    lulltide.services.monitoring.store.setState({ interruptedAt: Date.now() - 3_600_000 });
+    lulltide.services.storage.store.setState({ hasUnsavedWrites: true });
+  });
+  await capture(page, 'home-unsaved-interrupted');
+});
+
 test('30-character name', async ({ page }) => {
   await openApp(page, { babyName: 'Wilhelmina-Alexandrina Mombasa' });
   await capture(page, 'home-long-name');
