@@ -76,7 +76,10 @@ export function startMonitoringRun(dependencies: RunDependencies, options: RunOp
   function getNow(): number {
     const wallClockAt = Date.now();
     // Setting the wall clock back delays the watchdog until a tick schedules it again.
-    if (wallClockAt < lastWallClockAt) nextTickAt = startAt;
+    if (wallClockAt < lastWallClockAt) {
+      nextTickAt = startAt;
+      isCrashLoopPossible = false;
+    }
     lastWallClockAt = wallClockAt;
     return clock.advance(performance.now(), wallClockAt);
   }

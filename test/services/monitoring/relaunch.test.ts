@@ -139,6 +139,14 @@ describe('in the background', () => {
     expect(phone.alarmOutput.firedAlarms).toEqual([]);
   });
 
+  it('the watchdog is corrected between crashes when the wall clock is set back', async () => {
+    await killFor(1);
+    await killFor(1);
+    phone.time.shiftWallClock(-3_600_000);
+    await advanceSeconds(1);
+    expect(phone.alarmOutput.pendingAlarms[0].at - Date.now()).toBeLessThanOrEqual(30_000);
+  });
+
   it('a crash does not sound the watchdog if the parent has opened the app since', async () => {
     await killFor(1);
     await killFor(1);
