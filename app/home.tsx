@@ -30,7 +30,7 @@ export function HomeScreen(): ReactNode {
   }
 
   return (
-    <Screen title={getGreeting(now)} subtitle={`${formatDay(now)} · Not monitoring`}>
+    <Screen title={getGreeting(now)} subtitle={`${formatDay(now)} · Not\u00a0monitoring`}>
       <InterruptionBanner />
       <Columns
         isStackedInPortrait

@@ -28,6 +28,10 @@
       div:has(> input[role='switch']) > div:nth-child(2) {
         background-color: white !important;
       }
+      /* A browser scrolls an `overflow: hidden` view to reveal a focused input, which lifts a sheet. Phones only clip. */
+      [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>
