@@ -26,6 +26,7 @@ export interface AlarmFigures {
 export interface AlarmChecker {
   readonly figures: Readonly<AlarmFigures>;
   setPaused(isPaused: boolean): void;
+  restartPause(): void;
   setKilled(isKilled: boolean): void;
   isAppRunning(): boolean;
   /** Checks that the parent is warned, or will be by the OS, whenever the baby is not watched. */
@@ -41,7 +42,8 @@ export function createAlarmChecker(phone: SimulatedPhone, reportViolation: (mess
   let pause: { watchedMs: number | null; isAlarmed: boolean; isCounted: boolean } | null = null;
   let watchedSincePauseMs = Infinity;
   let lastWatchedMs = 0;
-  let lastApneaId: string | null = null;
+  // An alarm returns after a kill if its Acknowledge was not saved. It is checked when it is first raised.
+  const checkedApneaIds = new Set<string>();
 
   function findActiveAlarm(type: EventType): Alarm | undefined {
     return phone.services.monitoring.store
@@ -74,8 +76,8 @@ export function createAlarmChecker(phone: SimulatedPhone, reportViolation: (mess
 
   function checkFalseApnea(): void {
     const alarm = findActiveAlarm('apnea');
-    if (alarm === undefined || alarm.id === lastApneaId) return;
-    lastApneaId = alarm.id;
+    if (alarm === undefined || checkedApneaIds.has(alarm.id)) return;
+    checkedApneaIds.add(alarm.id);
     if (pause === null && watchedSincePauseMs > RECOVERY_MS) reportViolation('An apnea alarm without a pause.');
   }
 
@@ -116,6 +118,7 @@ export function createAlarmChecker(phone: SimulatedPhone, reportViolation: (mess
 
   return {
     figures,
+    restartPause,
     getMaxWatchedMs: observer.getMaxWatchedMs,
     isAppRunning: () => !isKilled && (time.areAppTimersRunning || !observer.hasTimedOut(time.getElapsedMs())),
 

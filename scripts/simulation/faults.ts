@@ -9,6 +9,8 @@ export interface FaultContext {
   /** Returns an integer from `min` to `max`. */
   getRandomInt(min: number, max: number): number;
   setPaused(isPaused: boolean): void;
+  /** Measures the apnea delay of the current pause from the next packet. */
+  restartPause(): void;
   kill(): Promise<void>;
   launch(): Promise<void>;
   /** False while the app is killed or suspended, or has neither timers nor packets. */
@@ -46,6 +48,21 @@ async function* flap({ getRandomInt }: FaultContext, setFault: (isActive: boolea
   }
 }
 
+/** If no status reports the lift within 1 s, nothing tells its step in the signal from a breath. */
+async function* liftDuringPause({ phone, getRandomInt, restartPause }: FaultContext): ReturnType<Fault> {
+  let isReported = false;
+  const unsubscribe = phone.mat.onDelivered((status) => {
+    isReported ||= status?.isPresent === false;
+  });
+  phone.mat.setPresence(false);
+  yield SECOND_MS;
+  unsubscribe();
+  if (!isReported) restartPause();
+  yield getRandomInt(0, 3 * SECOND_MS);
+  phone.mat.setPresence(true);
+  if (!isReported) restartPause();
+}
+
 const BABY_FAULTS: Record<string, Fault> = {
   pause: ({ getRandomInt, setPaused }) => applyFor(getRandomInt(5 * SECOND_MS, 2 * MINUTE_MS), setPaused),
   async *pauseWithPresenceFlap(context) {
@@ -53,6 +70,14 @@ const BABY_FAULTS: Record<string, Fault> = {
     yield* flap(context, (isMissed) => {
       context.phone.mat.channel.isPresenceMissed = isMissed;
     });
+    context.setPaused(false);
+  },
+  async *pauseWithShortLifts(context) {
+    context.setPaused(true);
+    for (let remainingCount = context.getRandomInt(5, 25); remainingCount > 0; remainingCount -= 1) {
+      yield* liftDuringPause(context);
+      yield context.getRandomInt(3 * SECOND_MS, 8 * SECOND_MS);
+    }
     context.setPaused(false);
   },
   lift: (context) => applyFor(getOutageMs(context), (isAbsent) => context.phone.mat.setPresence(!isAbsent)),

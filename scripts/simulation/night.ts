@@ -44,6 +44,7 @@ function createFaultContext(phone: SimulatedPhone, checker: AlarmChecker, getRan
     phone,
     isAppRunning: checker.isAppRunning,
     getRandomInt: (min, max) => min + Math.floor(getRandom() * (max - min + 1)),
+    restartPause: checker.restartPause,
     setPaused(isPaused) {
       phone.mat.setBreathingRate(isPaused ? 0 : NORMAL_BPM);
       checker.setPaused(isPaused);
