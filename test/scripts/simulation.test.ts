@@ -22,7 +22,7 @@ it('detects an app without a watchdog', async () => {
   jest.spyOn(scheduledAlarms, 'createScheduledAlarms').mockReturnValue({
     postponeWatchdogIfDue: jest.fn(),
     scheduleDisconnectAlarm: jest.fn(),
-    cancelAll: jest.fn(),
+    cancelWatchdog: jest.fn(),
   });
   expect((await simulateNight(1, MINUTE_MS)).violations[0]).toContain('watchdog');
 });
