@@ -15,6 +15,19 @@ async function expectQueue(page: Page, expectedTitles: string[]): Promise<void> 
   await expect(rows).toContainText(expectedTitles);
 }
 
+/** The list ignores a press until it has measured its rows, so this presses again until the row is enlarged. */
+async function startDraggingFirstRow(page: Page): Promise<void> {
+  const handle = page.getByTestId('drag-handle').first();
+  const isEnlarged = () =>
+    handle.evaluate((view: HTMLElement) => view.getBoundingClientRect().width > view.offsetWidth + 1);
+  await expect(async () => {
+    await page.mouse.up();
+    await handle.hover();
+    await page.mouse.down();
+    await expect.poll(isEnlarged, { timeout: 3000 }).toBe(true);
+  }).toPass();
+}
+
 test.beforeEach(async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Audio');
@@ -48,12 +61,10 @@ test('dragging a row reorders the queue, also after a reload', async ({ page }) 
   await pickAudioFiles(page, files);
   await expectQueue(page, titles);
   const handles = page.getByTestId('drag-handle');
+  await startDraggingFirstRow(page);
   const target = (await handles.last().boundingBox())!;
-  await handles.first().hover();
-  await page.mouse.down();
-  await page.waitForTimeout(500);
   await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 20 });
-  await page.waitForTimeout(500);
+  await expect.poll(async () => (await handles.last().boundingBox())!.y).toBeLessThan(target.y - target.height / 2);
   await page.mouse.up();
 
   const expectedTitles = [titles[1], titles[2], titles[0]];
@@ -67,9 +78,7 @@ test('a row held at the bottom edge scrolls the queue', async ({ page }) => {
   await pickAudioFiles(page, createNumberedFiles(15));
   const handles = page.getByTestId('drag-handle');
   await expect(handles).toHaveCount(15);
-  await handles.first().hover();
-  await page.mouse.down();
-  await page.waitForTimeout(500);
+  await startDraggingFirstRow(page);
   await page.mouse.move(350, 780, { steps: 20 });
   await expect(handles.last()).toBeInViewport();
 });
