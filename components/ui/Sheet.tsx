@@ -62,7 +62,7 @@ function SheetFooter(props: BottomSheetFooterProps): ReactNode {
 export function Sheet({ title, subtitle, onClose, canSwipeToClose = true, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useLayout();
+  const { width, height } = useLayout();
   const [footerHeight, setFooterHeight] = useState(0);
   const [focusedInput, setFocusedInput] = useState<HostInstance | null>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
@@ -95,7 +95,9 @@ export function Sheet({ title, subtitle, onClose, canSwipeToClose = true, footer
           // Dragging the content would compete with the pickers and sliders in it.
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"
-          topInset={insets.top + SPACING.sm}
+          topInset={insets.top}
+          // After a rotation the library ignores a move to position 0, so the tallest sheet leaves a gap above it.
+          maxDynamicContentSize={height - insets.top - SPACING.sm}
           footerComponent={SheetFooter}
           style={{ marginHorizontal: Math.max(0, (width - NARROW_CONTENT_MAX_WIDTH) / 2) }}
           backgroundComponent={SheetBackground}

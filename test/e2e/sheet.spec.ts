@@ -18,3 +18,14 @@ test('a sheet that shrinks, as under a keyboard, keeps the focused field above i
   ];
   expect(fieldBox.y + fieldBox.height).toBeLessThanOrEqual(saveBox.y);
 });
+
+test('an open sheet stays in view when the phone is turned on its side', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => lulltide.adapters.notifier.setPermission('denied'));
+  await page.getByRole('button', { name: 'Start Monitoring' }).click();
+  const startButton = page.getByRole('button', { name: 'Start anyway' });
+  await expect(startButton).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(startButton).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('heading', { name: /before you start$/ })).toBeInViewport({ ratio: 1 });
+});
