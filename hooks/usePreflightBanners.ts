@@ -15,7 +15,7 @@ export function usePreflightBanners(): Record<PreflightProblem, BannerProps> {
     notificationsDenied: {
       icon: 'bell-slash',
       title: 'Notifications are off',
-      message: 'Alarms only sound while the app is open.',
+      message: 'Alarms only sound while the app is open. Allow notifications and their sounds.',
       action: {
         label: canPrompt ? 'Allow notifications' : 'Open Settings',
         onPress: () => void preflight.requestNotificationPermission(),

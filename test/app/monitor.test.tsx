@@ -44,7 +44,7 @@ test('notifications denied while away show the warning on return, with Open Sett
   act(() => deviceControl.setForeground(false));
   notifier.setPermission('denied');
   await act(async () => deviceControl.setForeground(true));
-  expect(screen.getByText('Alarms only sound while the app is open.')).toBeOnTheScreen();
+  expect(screen.getByText(/^Alarms only sound while the app is open\./)).toBeOnTheScreen();
   await press('Open Settings');
   expect(deviceControl.openedSettings).toEqual(['app']);
 });
