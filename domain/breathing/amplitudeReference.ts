@@ -12,6 +12,10 @@ const INITIAL_AMPLITUDE = 2000;
 const LONG_WINDOW_SIZE = 800;
 /** Below the median, because movement adds only large cycles. */
 const LONG_QUANTILE = 0.45;
+/** A few cycles may all be a shallow stretch, so the quantile starts here and falls to `LONG_QUANTILE`. */
+const WARM_UP_QUANTILE = 0.8;
+/** The number of cycles over which the quantile falls, and for which the reference can be provisional. */
+const WARM_UP_COUNT = 100;
 
 const STEADY_WINDOW_SIZE = 60;
 /** A cycle is steady after this many in a row have matched their predecessor in amplitude and interval. */
@@ -23,47 +27,39 @@ const MINIMUM_STEADY_COUNT = 30;
 const MINIMUM_STEADY_RATIO = 0.9;
 const MAXIMUM_STEADY_RATIO = 3;
 
-/** Longer than a breath at 8 BPM and shorter than the shortest apnea delay. */
-const PROVISIONAL_TIMEOUT_SEC = 8;
-/** More cycles than this without steady breathing are irregular breathing, not one movement. */
-const MAXIMUM_PROVISIONAL_COUNT = 100;
-
 export interface AmplitudeReference {
   addBreath(amplitude: number, intervalSec: number): void;
-  /** Returns the amplitude of this baby's typical breath, `elapsedSec` after the latest one. */
-  getAmplitude(elapsedSec: number): number;
+  /** Returns the amplitude of this baby's typical breath. */
+  getAmplitude(): number;
+  /** True while the reference may have been raised by nothing but the movement of putting the baby down. */
+  isProvisional(): boolean;
 }
 
 /**
  * The larger of a long quantile of all cycles, which resists movement and shallow stretches, and a short median of steady
- * cycles, which follows a stronger signal within a minute. Only breaths update either, so an established reference does
- * not decay during a pause.
+ * cycles, which follows a stronger signal within a minute. Only breaths update either, so the reference does not
+ * decay during a pause.
  */
 export function createAmplitudeReference(): AmplitudeReference {
-  const steadyMedian = createSlidingQuantile(STEADY_WINDOW_SIZE, 0.5);
-  const longQuantile = createSlidingQuantile(LONG_WINDOW_SIZE, LONG_QUANTILE);
+  const steadyCycles = createSlidingQuantile(STEADY_WINDOW_SIZE);
+  const allCycles = createSlidingQuantile(LONG_WINDOW_SIZE);
   let reference = INITIAL_AMPLITUDE;
   let lastAmplitude = 0;
   let lastIntervalSec = 0;
   let matchCount = 0;
-  // Before any steady breathing, every cycle may have been the movement of putting the baby down. If a gap follows such
-  // a start, the reference is discarded, once.
-  let state: 'provisional' | 'discarded' | 'established' = 'provisional';
 
   function computeReference(): number {
-    if (steadyMedian.getCount() === 0) return longQuantile.getValue();
-    const minimum =
-      steadyMedian.getCount() >= MINIMUM_STEADY_COUNT ? MINIMUM_STEADY_RATIO * steadyMedian.getValue() : 0;
-    return clamp(longQuantile.getValue(), minimum, MAXIMUM_STEADY_RATIO * steadyMedian.getValue());
+    // Without steady breathing as a bound, the largest cycles are likely to be movement.
+    if (steadyCycles.getCount() === 0) return allCycles.getValue(LONG_QUANTILE);
+    const warmUpWeight = Math.max(0, 1 - allCycles.getCount() / WARM_UP_COUNT);
+    const quantile = LONG_QUANTILE + warmUpWeight * (WARM_UP_QUANTILE - LONG_QUANTILE);
+    const steadyMedian = steadyCycles.getValue(0.5);
+    const minimum = steadyCycles.getCount() >= MINIMUM_STEADY_COUNT ? MINIMUM_STEADY_RATIO * steadyMedian : 0;
+    return clamp(allCycles.getValue(quantile), minimum, MAXIMUM_STEADY_RATIO * steadyMedian);
   }
 
   return {
     addBreath(amplitude, intervalSec) {
-      if (state === 'discarded') {
-        // This cycle's range still holds the end of the discarded movement.
-        state = 'established';
-        return;
-      }
       const isMatch =
         amplitude < MOVEMENT_AMPLITUDE &&
         getRelativeDifference(amplitude, lastAmplitude) <= STEADY_TOLERANCE &&
@@ -73,18 +69,12 @@ export function createAmplitudeReference(): AmplitudeReference {
       lastIntervalSec = intervalSec;
 
       const clampedAmplitude = clamp(amplitude, MINIMUM_AMPLITUDE, MAXIMUM_AMPLITUDE);
-      longQuantile.add(clampedAmplitude);
-      if (matchCount >= STEADY_MATCH_COUNT) steadyMedian.add(clampedAmplitude);
+      allCycles.add(clampedAmplitude);
+      if (matchCount >= STEADY_MATCH_COUNT) steadyCycles.add(clampedAmplitude);
       reference = computeReference();
-      if (steadyMedian.getCount() > 0 || longQuantile.getCount() > MAXIMUM_PROVISIONAL_COUNT) state = 'established';
     },
-    getAmplitude(elapsedSec) {
-      if (state === 'provisional' && elapsedSec > PROVISIONAL_TIMEOUT_SEC && reference > INITIAL_AMPLITUDE) {
-        longQuantile.clear();
-        reference = INITIAL_AMPLITUDE;
-        state = 'discarded';
-      }
-      return reference;
-    },
+    getAmplitude: () => reference,
+    isProvisional: () =>
+      reference > INITIAL_AMPLITUDE && steadyCycles.getCount() === 0 && allCycles.getCount() <= WARM_UP_COUNT,
   };
 }

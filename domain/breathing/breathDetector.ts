@@ -1,9 +1,12 @@
+import { LIMIT_RANGES } from '@/domain/settings/limits';
+
 import { createAmplitudeReference } from './amplitudeReference';
 import { BAND_CUTOFFS_HZ, createBandSelector } from './bandSelector';
 import { createHighPassFilter, getLowPassDelaySec } from './filters';
 import { createPeakFinder } from './peakFinder';
 import { createShallowBreathSearch } from './shallowBreathSearch';
 import type { BreathingMonitor } from './types';
+import { createWeakBreathingSearch } from './weakBreathingSearch';
 
 const BASELINE_CUTOFF_HZ = 0.05;
 /** As a fraction of the reference: above a heartbeat (up to a fifth) and below shallow breathing (a third). */
@@ -11,18 +14,21 @@ const THRESHOLD_RATIO = 0.265;
 /** The threshold of the shallow breath search, as a fraction of the full threshold. */
 const SHALLOW_THRESHOLD_RATIO = 0.55;
 const WIDE_DELAY_SEC = getLowPassDelaySec(BAND_CUTOFFS_HZ[0]);
+/** The longest apnea delay, so that the alarm has sounded before the reference can be discarded. */
+const WEAK_SEARCH_DELAY_SEC = LIMIT_RANGES.apneaSeconds.max;
 
 export type BreathDetector = Pick<BreathingMonitor, 'pushSample' | 'markGap'>;
 
 /** Finds breaths in the 25 Hz signal, causally and in constant memory. docs/detection.md describes the stages. */
 export function createBreathDetector(): BreathDetector {
   const baselineFilter = createHighPassFilter(BASELINE_CUTOFF_HZ);
-  const reference = createAmplitudeReference();
   const bandSelector = createBandSelector();
   const shallowPeakFinder = createPeakFinder();
   const shallowSearch = createShallowBreathSearch();
+  const weakSearch = createWeakBreathingSearch();
   // A sample can confirm a shallow and a full breath together. The second is returned with the next sample.
   const pendingPeaksSec: number[] = [];
+  let reference = createAmplitudeReference();
   let isContinuous = false;
   let lastPeakSec = 0;
   // The unsmoothed range since the latest breath, so that the amplitude does not depend on the band or the rate.
@@ -33,6 +39,7 @@ export function createBreathDetector(): BreathDetector {
     baselineFilter.reset(sample);
     bandSelector.reset();
     shallowPeakFinder.reset();
+    weakSearch.reset();
     cycleMinimum = cycleMaximum = 0;
     isContinuous = true;
   }
@@ -42,7 +49,14 @@ export function createBreathDetector(): BreathDetector {
     if (shallowSec !== null && bandSelector.isWideSelected()) pendingPeaksSec.push(shallowSec);
     pendingPeaksSec.push(peakSec);
     reference.addBreath(cycleMaximum - cycleMinimum, peakSec - lastPeakSec);
+    weakSearch.reset();
     lastPeakSec = peakSec;
+  }
+
+  /** Returns whether an apnea is due to a reference taken from the movement of putting the baby down. */
+  function detectInflatedReference(timeSec: number): boolean {
+    if (timeSec - lastPeakSec < WEAK_SEARCH_DELAY_SEC || !reference.isProvisional()) return false;
+    return weakSearch.push(bandSelector.getWideValue(), timeSec);
   }
 
   return {
@@ -52,7 +66,7 @@ export function createBreathDetector(): BreathDetector {
       if (value < cycleMinimum) cycleMinimum = value;
       if (value > cycleMaximum) cycleMaximum = value;
 
-      const threshold = THRESHOLD_RATIO * reference.getAmplitude(timeSec - lastPeakSec);
+      const threshold = THRESHOLD_RATIO * reference.getAmplitude();
       const peakSec = bandSelector.push(value, timeSec, threshold);
       const shallowSec = shallowPeakFinder.push(
         bandSelector.getWideValue(),
@@ -62,6 +76,9 @@ export function createBreathDetector(): BreathDetector {
       if (shallowSec !== null) shallowSearch.addCandidate(shallowSec - WIDE_DELAY_SEC);
       if (peakSec !== null) {
         addBreath(peakSec);
+        cycleMinimum = cycleMaximum = value;
+      } else if (detectInflatedReference(timeSec)) {
+        reference = createAmplitudeReference();
         cycleMinimum = cycleMaximum = value;
       }
       return pendingPeaksSec.shift() ?? null;

@@ -9,14 +9,13 @@ export function getRelativeDifference(first: number, second: number): number {
 
 export interface SlidingQuantile {
   add(value: number): void;
-  clear(): void;
   getCount(): number;
-  /** Requires at least one value. */
-  getValue(): number;
+  /** Returns the `quantile`, from 0 to 1. Requires at least one value. */
+  getValue(quantile: number): number;
 }
 
-/** Tracks the `quantile`, from 0 to 1, of the latest `windowSize` values. */
-export function createSlidingQuantile(windowSize: number, quantile: number): SlidingQuantile {
+/** Tracks the quantiles of the latest `windowSize` values. */
+export function createSlidingQuantile(windowSize: number): SlidingQuantile {
   const values: number[] = [];
   const sortedValues: number[] = [];
 
@@ -40,10 +39,7 @@ export function createSlidingQuantile(windowSize: number, quantile: number): Sli
       values.push(value);
       sortedValues.splice(findLowerBound(value), 0, value);
     },
-    clear() {
-      values.length = sortedValues.length = 0;
-    },
     getCount: () => values.length,
-    getValue: () => sortedValues[Math.round(quantile * (sortedValues.length - 1))],
+    getValue: (quantile) => sortedValues[Math.round(quantile * (sortedValues.length - 1))],
   };
 }

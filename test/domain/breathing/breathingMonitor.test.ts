@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { createBreathingMonitor } from '@/domain/breathing/breathingMonitor';
 import { SAMPLE_RATE_HZ } from '@/domain/mat/types';
+import { LIMIT_RANGES } from '@/domain/settings/limits';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { replaySamples, type ReplayEvent } from '@/scripts/replaySamples';
 
@@ -140,13 +141,33 @@ describe('no alarm', () => {
     // The movement itself may read as fast.
     expect(events.filter((event) => event.type !== 'fast' || event.clearedSec === null)).toEqual([]);
   });
+});
 
-  it('on quiet breathing after a start with a large movement', () => {
-    const segments = [
-      { durationSec: 10, bpm: 60, amplitude: 30_000 },
-      { durationSec: 90, bpm: 40, amplitude: 1000 },
-    ];
-    expect(getEvents(segments)).toEqual([]);
+describe('after a start with a large movement', () => {
+  const MOVEMENT: Segment = { durationSec: 10, bpm: 60, amplitude: 30_000 };
+  const WEAK_BREATHING: Segment = { durationSec: 90, bpm: 40, amplitude: 1000 };
+
+  it('raises no alarm on breathing of median amplitude', () => {
+    expect(getEvents([MOVEMENT, NORMAL_BREATHING])).toEqual([]);
+  });
+
+  it('clears the apnea on weak breathing within 45 s of the movement', () => {
+    const events = getEvents([MOVEMENT, WEAK_BREATHING]);
+    expect(events).toMatchObject([{ type: 'apnea', clearedSec: expect.any(Number) }]);
+    expect(events[0].clearedSec).toBeLessThanOrEqual(MOVEMENT.durationSec + 45);
+  });
+
+  it('raises apnea at the longest delay before weak breathing is accepted', () => {
+    const limits = { ...DEFAULT_SETTINGS, apneaSeconds: LIMIT_RANGES.apneaSeconds.max };
+    const { events } = replaySamples(synthesizeSignal([MOVEMENT, WEAK_BREATHING]), limits);
+    expect(events).toMatchObject([{ type: 'apnea' }]);
+  });
+
+  it.each([60, 90, 160])('holds apnea through a heartbeat of %d a minute and up to 1,600 counts', (bpm) => {
+    for (const amplitude of createRange(100, 1600, 100)) {
+      const events = getEvents([MOVEMENT, { durationSec: 120, bpm: 0 }], { heartbeat: { bpm, amplitude } });
+      expectLastingApnea(events, MOVEMENT.durationSec);
+    }
   });
 });
 
@@ -170,6 +191,11 @@ describe('apnea', () => {
     const shallowBreathing = { ...NORMAL_BREATHING, durationSec: 30, amplitude: 0.4 * MEDIAN_AMPLITUDE };
     const segments = [NORMAL_BREATHING, shallowBreathing, { durationSec: 60, bpm: 0 }];
     expectLastingApnea(getEvents(segments, { heartbeat: STRONG_HEARTBEAT }), 90);
+  });
+
+  it('holds through weak slow cycles once breathing has been steady', () => {
+    const weakCycles = { durationSec: 120, bpm: 40, amplitude: 0.2 * MEDIAN_AMPLITUDE };
+    expectLastingApnea(getEvents([NORMAL_BREATHING, weakCycles], { heartbeat: undefined }), 60);
   });
 
   it('clears on the third breath after the pause', () => {

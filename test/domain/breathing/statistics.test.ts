@@ -5,17 +5,15 @@ import { createSlidingQuantile } from '@/domain/breathing/statistics';
 it('returns the median of the latest windowSize values', () => {
   fc.assert(
     fc.property(fc.array(fc.nat(20), { minLength: 5 }), (values) => {
-      const median = createSlidingQuantile(5, 0.5);
-      values.forEach((value) => median.add(value));
-      expect(median.getValue()).toBe(values.slice(-5).sort((left, right) => left - right)[2]);
+      const quantiles = createSlidingQuantile(5);
+      values.forEach((value) => quantiles.add(value));
+      expect(quantiles.getValue(0.5)).toBe(values.slice(-5).sort((left, right) => left - right)[2]);
     }),
   );
 });
 
-it('uses only the values added after clear', () => {
-  const minimum = createSlidingQuantile(5, 0);
-  minimum.add(1);
-  minimum.clear();
-  minimum.add(7);
-  expect([minimum.getCount(), minimum.getValue()]).toEqual([1, 7]);
+it('returns the minimum at quantile 0 and the maximum at quantile 1', () => {
+  const quantiles = createSlidingQuantile(5);
+  [4, 1, 7].forEach((value) => quantiles.add(value));
+  expect([quantiles.getValue(0), quantiles.getValue(1)]).toEqual([1, 7]);
 });
