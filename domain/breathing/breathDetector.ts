@@ -29,18 +29,26 @@ export function createBreathDetector(): BreathDetector {
   // A sample can confirm a shallow and a full breath together. The second is returned with the next sample.
   const pendingPeaksSec: number[] = [];
   let reference = createAmplitudeReference();
+  let threshold = 0;
+  let shallowThreshold = 0;
   let isContinuous = false;
   let lastPeakSec = 0;
   // The unsmoothed range since the latest breath, so that the amplitude does not depend on the band or the rate.
   let cycleMinimum = 0;
   let cycleMaximum = 0;
 
+  function startCycle(value: number): void {
+    cycleMinimum = cycleMaximum = value;
+    threshold = THRESHOLD_RATIO * reference.getAmplitude();
+    shallowThreshold = SHALLOW_THRESHOLD_RATIO * threshold;
+  }
+
   function restart(sample: number): void {
     baselineFilter.reset(sample);
     bandSelector.reset();
     shallowPeakFinder.reset();
     weakSearch.reset();
-    cycleMinimum = cycleMaximum = 0;
+    startCycle(0);
     isContinuous = true;
   }
 
@@ -55,8 +63,7 @@ export function createBreathDetector(): BreathDetector {
 
   /** Returns whether an apnea is due to a reference taken from the movement of putting the baby down. */
   function detectInflatedReference(timeSec: number): boolean {
-    if (timeSec - lastPeakSec < WEAK_SEARCH_DELAY_SEC || !reference.isProvisional()) return false;
-    return weakSearch.push(bandSelector.getWideValue(), timeSec);
+    return reference.isProvisional() && weakSearch.push(bandSelector.getWideValue(), timeSec);
   }
 
   return {
@@ -66,22 +73,17 @@ export function createBreathDetector(): BreathDetector {
       if (value < cycleMinimum) cycleMinimum = value;
       if (value > cycleMaximum) cycleMaximum = value;
 
-      const threshold = THRESHOLD_RATIO * reference.getAmplitude();
       const peakSec = bandSelector.push(value, timeSec, threshold);
-      const shallowSec = shallowPeakFinder.push(
-        bandSelector.getWideValue(),
-        timeSec,
-        SHALLOW_THRESHOLD_RATIO * threshold,
-      );
+      const shallowSec = shallowPeakFinder.push(bandSelector.getWideValue(), timeSec, shallowThreshold);
       if (shallowSec !== null) shallowSearch.addCandidate(shallowSec - WIDE_DELAY_SEC);
       if (peakSec !== null) {
         addBreath(peakSec);
-        cycleMinimum = cycleMaximum = value;
-      } else if (detectInflatedReference(timeSec)) {
+        startCycle(value);
+      } else if (timeSec - lastPeakSec >= WEAK_SEARCH_DELAY_SEC && detectInflatedReference(timeSec)) {
         reference = createAmplitudeReference();
-        cycleMinimum = cycleMaximum = value;
+        startCycle(value);
       }
-      return pendingPeaksSec.shift() ?? null;
+      return pendingPeaksSec.length === 0 ? null : (pendingPeaksSec.shift() ?? null);
     },
     markGap() {
       isContinuous = false;
