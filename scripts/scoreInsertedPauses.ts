@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 
-import { clamp } from '@/domain/breathing/statistics';
+import { clamp } from '@/domain/clamp';
 import { SAMPLE_RATE_HZ } from '@/domain/mat/types';
 import { replaySamples, type ReplayEvent } from '@/scripts/replaySamples';
 import { synthesizeSignal } from '@/test/domain/breathing/syntheticSignal';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ToneName } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
+import { clamp } from '@/domain/clamp';
 
 interface ProgressBarProps {
   /** The name that screen readers speak. */
@@ -15,7 +16,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction, tone = 'tint' }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       accessible

@@ -1,4 +1,6 @@
-import { clamp, createSlidingQuantile, getRelativeDifference } from './statistics';
+import { clamp } from '@/domain/clamp';
+
+import { createSlidingQuantile, getRelativeDifference } from './statistics';
 
 // Amplitudes are in counts, peak to peak. The mat protocol puts a median breath between 1,000 and 8,000.
 const MINIMUM_AMPLITUDE = 750;

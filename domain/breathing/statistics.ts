@@ -1,7 +1,3 @@
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 /** Returns the difference of two positive values as a fraction of the larger one. */
 export function getRelativeDifference(first: number, second: number): number {
   return Math.abs(first - second) / Math.max(first, second);

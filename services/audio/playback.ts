@@ -3,6 +3,7 @@ import type { FileAccess } from '@/adapters/fileAccess/types';
 import { findAdjacentTrackId } from '@/domain/audio/queue';
 import { isResumable } from '@/domain/audio/track';
 import { getEffectiveVolume } from '@/domain/audio/volume';
+import { clamp } from '@/domain/clamp';
 
 import { getCurrentTrack, type AudioStore } from './audioStore';
 import { createSleepTimer } from './sleepTimer';
@@ -142,7 +143,7 @@ export function createPlayback({ store, audioPlayer, fileAccess, savePlayerState
 
   function seekTo(requestedSec: number): void {
     const durationSec = getCurrentTrack(store.getState())?.durationSec ?? 0;
-    const positionSec = Math.floor(Math.min(Math.max(requestedSec, 0), durationSec));
+    const positionSec = Math.floor(clamp(requestedSec, 0, durationSec));
     store.setState({ positionSec });
     savePosition();
     if (isTrackLoaded) void audioPlayer.seekTo(positionSec);
@@ -202,7 +203,7 @@ export function createPlayback({ store, audioPlayer, fileAccess, savePlayerState
       },
 
       setVolume(volume) {
-        store.setState({ volume: Math.min(Math.max(volume, 0), 1) });
+        store.setState({ volume: clamp(volume, 0, 1) });
         applyVolume();
         savePlayerState();
       },

@@ -7,8 +7,9 @@ import { AppText } from '@/components/ui/AppText';
 import { RAISED_SHADOW } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
+import { clamp } from '@/domain/clamp';
 
-import { clampValue, findNearestIndex } from './geometry';
+import { findNearestIndex } from './geometry';
 
 // A screen reader crosses a longer series in this many steps.
 const MAX_STEP_COUNT = 40;
@@ -69,7 +70,7 @@ export function ChartInspector<Entry extends { position: number }>({
 
   function selectAdjacentEntry(direction: 1 | -1): void {
     const step = Math.ceil(entries.length / MAX_STEP_COUNT) * direction;
-    selectEntry(clampValue(currentIndex + step, 0, entries.length - 1));
+    selectEntry(clamp(currentIndex + step, 0, entries.length - 1));
   }
 
   // Measured at the tap: a width from `onLayout` reaches the gesture's callback some frames after the chart is drawn.

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 
 import type { Palette } from '@/constants/colors';
 import { useTheme } from '@/contexts/ThemeContext';
+import { clamp } from '@/domain/clamp';
 import type { SegmentKind, TimeRange } from '@/domain/sleep/types';
 
 import { ChartCanvas } from './ChartCanvas';
-import { clampValue, getTimePosition } from './geometry';
+import { getTimePosition } from './geometry';
 
 const HEIGHT = 14;
 const CORNER_RADIUS = 3;
@@ -28,7 +29,7 @@ function createBlockPath(block: TimeRange, range: TimeRange, width: number): str
   const startX = getTimePosition(block.startAt, range) * width;
   const endX = getTimePosition(block.endAt, range) * width;
   const blockWidth = Math.max(MIN_BLOCK_WIDTH, endX - startX - 4 * INSET);
-  const x = clampValue((startX + endX - blockWidth) / 2, INSET, width - blockWidth - INSET);
+  const x = clamp((startX + endX - blockWidth) / 2, INSET, width - blockWidth - INSET);
   return `M${x} ${INSET}h${blockWidth}V${HEIGHT - INSET}H${x}Z`;
 }
 

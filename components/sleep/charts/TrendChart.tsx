@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '@/constants/colors';
 import { useTheme } from '@/contexts/ThemeContext';
+import { clamp } from '@/domain/clamp';
 import type { SeriesPoint } from '@/domain/sleep/trend';
 import type { TimeRange } from '@/domain/sleep/types';
 import { getValueRange } from '@/domain/sleep/valueRange';
@@ -12,7 +13,7 @@ import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { ValueAxis } from './Axes';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartInspector } from './ChartInspector';
-import { clampValue, getTimePosition, getValuePosition } from './geometry';
+import { getTimePosition, getValuePosition } from './geometry';
 import { SeriesLine } from './SeriesLine';
 import { ValueGrid } from './ValueGrid';
 
@@ -66,7 +67,7 @@ export function TrendChart({
         {markers.map((marker, index) => (
           <Circle
             key={index}
-            cx={clampValue(getX(marker.at), MARKER_RADIUS, width - MARKER_RADIUS)}
+            cx={clamp(getX(marker.at), MARKER_RADIUS, width - MARKER_RADIUS)}
             cy={getY(marker.value)}
             r={MARKER_RADIUS}
             color={colors.tones[marker.tone].text}

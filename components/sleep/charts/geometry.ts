@@ -1,3 +1,4 @@
+import { clamp } from '@/domain/clamp';
 import type { SeriesPoint } from '@/domain/sleep/trend';
 import type { TimeRange } from '@/domain/sleep/types';
 import type { ValueRange } from '@/domain/sleep/valueRange';
@@ -8,12 +9,8 @@ export interface AxisTick {
   label: string;
 }
 
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
 export function getTimePosition(at: number, { startAt, endAt }: TimeRange): number {
-  return endAt === startAt ? 0 : clampValue((at - startAt) / (endAt - startAt), 0, 1);
+  return endAt === startAt ? 0 : clamp((at - startAt) / (endAt - startAt), 0, 1);
 }
 
 export function getValuePosition(value: number, { min, max }: ValueRange): number {
