@@ -2,15 +2,12 @@ import { useConfirm } from '@/contexts/ConfirmContext';
 
 import { useMonitoringState } from './useMonitoring';
 
-export const STOP_MONITORING_FIRST = 'Stop monitoring first';
+const STOP_MONITORING_FIRST = 'Stop monitoring first';
 
-interface MonitoringGuard {
-  isMonitoring: boolean;
-  /** Runs `action` if monitoring is stopped, and otherwise explains why it cannot run. */
-  runIfStopped(action: () => Promise<void>): void;
-}
+type GuardedRowProps = { subtitle: string | undefined; onPress: () => void };
 
-export function useMonitoringGuard(): MonitoringGuard {
+/** Returns a function that gives the props of a row which runs `action` only while monitoring is stopped. */
+export function useMonitoringGuard(): (action: () => Promise<void>) => GuardedRowProps {
   const confirm = useConfirm();
   const isMonitoring = useMonitoringState((state) => state.isMonitoring);
 
@@ -23,5 +20,8 @@ export function useMonitoringGuard(): MonitoringGuard {
     });
   }
 
-  return { isMonitoring, runIfStopped: (action) => void (isMonitoring ? showExplanation() : action()) };
+  return (action) => ({
+    subtitle: isMonitoring ? STOP_MONITORING_FIRST : undefined,
+    onPress: () => void (isMonitoring ? showExplanation() : action()),
+  });
 }

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useBackup } from '@/hooks/useBackup';
-import { STOP_MONITORING_FIRST, useMonitoringGuard } from '@/hooks/useMonitoringGuard';
+import { useMonitoringGuard } from '@/hooks/useMonitoringGuard';
 
 import { BackupProgress } from './BackupProgress';
 
 export function DataSection(): ReactNode {
   const { progress, shareBackup, restoreBackup, deleteAllData } = useBackup();
-  const { isMonitoring, runIfStopped } = useMonitoringGuard();
+  const getGuardedRowProps = useMonitoringGuard();
 
   return (
     <>
@@ -23,19 +23,8 @@ export function DataSection(): ReactNode {
           subtitle="One file for a new phone"
           onPress={() => void shareBackup()}
         />
-        <ListRow
-          icon="file-import"
-          title="Restore a backup"
-          subtitle={isMonitoring ? STOP_MONITORING_FIRST : undefined}
-          onPress={() => runIfStopped(restoreBackup)}
-        />
-        <ListRow
-          icon="trash"
-          tone="danger"
-          title="Delete all data"
-          subtitle={isMonitoring ? STOP_MONITORING_FIRST : undefined}
-          onPress={() => runIfStopped(deleteAllData)}
-        />
+        <ListRow icon="file-import" title="Restore a backup" {...getGuardedRowProps(restoreBackup)} />
+        <ListRow icon="trash" tone="danger" title="Delete all data" {...getGuardedRowProps(deleteAllData)} />
       </SettingsGroup>
       {progress && <BackupProgress {...progress} />}
     </>

@@ -7,7 +7,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMat } from '@/hooks/useMat';
 import { useMatConnection } from '@/hooks/useMatConnection';
-import { STOP_MONITORING_FIRST, useMonitoringGuard } from '@/hooks/useMonitoringGuard';
+import { useMonitoringGuard } from '@/hooks/useMonitoringGuard';
 import { useNow } from '@/hooks/useNow';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { getBatteryIcon } from '@/utils/batteryIcon';
@@ -22,7 +22,7 @@ export function MatSection(): ReactNode {
   const mat = useMat((state) => state.mat);
   const isConnected = useMat((state) => state.connectionState === 'connected');
   const connection = useMatConnection();
-  const { isMonitoring, runIfStopped } = useMonitoringGuard();
+  const getGuardedRowProps = useMonitoringGuard();
   const { formatTime } = useTimeFormat();
   const now = useNow();
 
@@ -69,13 +69,7 @@ export function MatSection(): ReactNode {
         value={isConnected ? 'Now' : `${lastSeenDay}, ${formatTime(mat.lastSeenAt)}`}
       />
       <ListRow icon="microchip" tone="neutral" title="Firmware" value={mat.firmware ?? UNKNOWN_VALUE} />
-      <ListRow
-        icon="link-slash"
-        tone="danger"
-        title="Forget mat"
-        subtitle={isMonitoring ? STOP_MONITORING_FIRST : undefined}
-        onPress={() => runIfStopped(forgetMat)}
-      />
+      <ListRow icon="link-slash" tone="danger" title="Forget mat" {...getGuardedRowProps(forgetMat)} />
     </SettingsGroup>
   );
 }
